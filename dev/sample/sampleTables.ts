@@ -43,5 +43,5 @@ export const SAMPLE_SERVICES = readTable('services.csv', serviceRow);
 export const SAMPLE_MARKETS = readTable('markets.csv', marketRow);
 /** Titles that a service made or whose studio it owns. */
 export const SAMPLE_ORIGINALS = readTable('originals.csv', originalRow);
-/** Licences that the draw must not move, because tests and docs name them. */
+/** Licences of the best-known titles, which are fixed and not drawn. */
 export const PINNED_LICENCES = readTable('pinnedLicences.csv', pinnedLicenceRow);
