@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ArtworkSvg } from './ArtworkSvg';
+import { CoverLettering } from './CoverLettering';
+import type { CoverSubject } from './coverSubject';
+import { poster, thumbnail } from './formats';
+
+type Props = { title: CoverSubject; width: number; radius?: number };
+
+const MIN_LETTERED_WIDTH = 80;
+const MIN_LARGE_WIDTH = 200;
+
+function radiusFor(width: number): number {
+  if (width < MIN_LETTERED_WIDTH) return 6;
+  return width < MIN_LARGE_WIDTH ? 10 : 16;
+}
+
+/** Decorative: the parent gives the label. The drawn cover stays under any poster image. */
+export function Cover({ title, width, radius }: Props): ReactElement {
+  const height = width * 1.5;
+  const borderRadius = radius ?? radiusFor(width);
+  const lettered = width < MIN_LETTERED_WIDTH ? undefined : poster(title);
+  const artwork = lettered ?? thumbnail(title);
+  return (
+    <View
+      aria-hidden
+      testID="cover"
+      style={[styles.frame, { width, height, borderRadius, backgroundColor: artwork.background }]}
+    >
+      <ArtworkSvg artwork={artwork} width={width} height={height} />
+      {lettered && <CoverLettering lettering={lettered.lettering} coverWidth={width} />}
+      {title.posterUrl ? (
+        <Image
+          source={title.posterUrl}
+          recyclingKey={title.posterUrl}
+          accessibilityLabel=""
+          contentFit="cover"
+          transition={120}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      <View style={[StyleSheet.absoluteFill, styles.hairline, { borderRadius }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  // A mid-tone at 18% lightens a dark cover by 9% and darkens a pale one by 9%, in either theme.
+  hairline: { borderWidth: 1, borderColor: 'rgba(140, 132, 122, 0.18)' },
+});
