@@ -6,8 +6,8 @@ type Props = { artwork: Artwork; width: number; height: number };
 
 /** Leaves the background to the containing view, which paints it for free. */
 export function ArtworkSvg({ artwork, width, height }: Props): ReactElement {
-  const { shapes, band } = artwork;
-  const { x, y, scale, mirrored } = artwork.stage;
+  const { shapes, band, mirrored } = artwork;
+  const { x, y, scale } = artwork.stage;
   return (
     <Svg
       width={width}

@@ -6,7 +6,13 @@ import { CoverLettering } from './CoverLettering';
 import type { CoverSubject } from './coverSubject';
 import { poster, thumbnail } from './formats';
 
-type Props = { title: CoverSubject; width: number; radius?: number };
+type Props = {
+  title: CoverSubject;
+  width: number;
+  radius?: number;
+  /** Leaves the name off at any width. */
+  textFree?: boolean;
+};
 
 const MIN_LETTERED_WIDTH = 80;
 const MIN_LARGE_WIDTH = 200;
@@ -17,10 +23,10 @@ function radiusFor(width: number): number {
 }
 
 /** Decorative: the parent gives the label. The drawn cover stays under any poster image. */
-export function Cover({ title, width, radius }: Props): ReactElement {
+export function Cover({ title, width, radius, textFree }: Props): ReactElement {
   const height = width * 1.5;
   const borderRadius = radius ?? radiusFor(width);
-  const lettered = width < MIN_LETTERED_WIDTH ? undefined : poster(title);
+  const lettered = textFree || width < MIN_LETTERED_WIDTH ? undefined : poster(title);
   const artwork = lettered ?? thumbnail(title);
   return (
     <View

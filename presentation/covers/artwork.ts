@@ -8,7 +8,8 @@ export type Artwork = {
   background: string;
   shapes: readonly Shape[];
   /** Where the centre of the scene's stage lands. */
-  stage: { x: number; y: number; scale: number; mirrored?: boolean };
+  stage: { x: number; y: number; scale: number };
+  mirrored?: boolean;
   /** A plain strip over the picture, from `top` to the foot. */
   band?: { top: number; colour: string };
 };

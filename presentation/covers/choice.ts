@@ -10,7 +10,10 @@ import { seededDice } from './seeding';
 const DRAW: Record<Genre, { tickets: number; motifs: readonly MotifName[] }> = {
   Action: { tickets: 3, motifs: ['burst', 'burst', 'burst', 'target', 'noir', 'skyline'] },
   Adventure: { tickets: 2, motifs: ['peaks', 'peaks', 'dunes', 'tide', 'tide', 'woods'] },
-  Animation: { tickets: 6, motifs: ['balloons', 'balloons', 'tide', 'spires', 'woods'] },
+  Animation: {
+    tickets: 6,
+    motifs: ['balloons', 'balloons', 'creatures', 'creatures', 'tide', 'spires'],
+  },
   Biography: { tickets: 4, motifs: ['profile', 'profile', 'stairs', 'solitude'] },
   Comedy: { tickets: 3, motifs: ['caper', 'caper', 'caper', 'caper', 'balloons', 'everyday'] },
   Crime: { tickets: 5, motifs: ['skyline', 'skyline', 'noir', 'noir', 'door', 'clue'] },
@@ -19,7 +22,7 @@ const DRAW: Record<Genre, { tickets: number; motifs: readonly MotifName[] }> = {
     tickets: 2,
     motifs: ['solitude', 'solitude', 'solitude', 'door', 'stairs', 'profile', 'tide'],
   },
-  Family: { tickets: 3, motifs: ['balloons', 'balloons', 'tide', 'everyday'] },
+  Family: { tickets: 3, motifs: ['balloons', 'balloons', 'creatures', 'tide', 'everyday'] },
   Fantasy: { tickets: 6, motifs: ['spires', 'spires', 'spires', 'peaks', 'woods'] },
   'Film-Noir': { tickets: 8, motifs: ['noir', 'noir', 'skyline'] },
   'Game Show': { tickets: 24, motifs: ['prize', 'prize', 'broadcast', 'stage'] },

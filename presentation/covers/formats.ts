@@ -28,27 +28,22 @@ function memoiseByTitle<Result extends object>(
   );
 }
 
-function paint(title: CoverSubject, palette: Palette): Picture {
-  return chooseScene(title)(palette, seededDice(title.imdbId, 'shape'));
-}
-
-function stageAt(title: CoverSubject, y: number, scale: number): Artwork['stage'] {
+function paint(title: CoverSubject, palette: Palette): Picture & { mirrored: boolean } {
+  const picture = chooseScene(title)(palette, seededDice(title.imdbId, 'shape'));
   return {
-    x: POSTER_FRAME.width / 2,
-    y,
-    scale,
-    mirrored: seededDice(title.imdbId, 'mirror').chance(0.4),
+    ...picture,
+    mirrored: !picture.oneWay && seededDice(title.imdbId, 'mirror').chance(0.4),
   };
 }
 
-/** Landscapes stand on the bottom edge and grow under a short name. Emblems centre in what is left. */
-function stageUnderName(
-  title: CoverSubject,
-  nameBottom: number,
-  grounded: boolean,
-): Artwork['stage'] {
+function stageAt(y: number, scale: number): Artwork['stage'] {
+  return { x: POSTER_FRAME.width / 2, y, scale };
+}
+
+/** Landscapes stand on the bottom edge and grow under a short name. Emblems centre below it. */
+function stageUnderName(nameBottom: number, grounded: boolean): Artwork['stage'] {
   const scale = clamp((292 - nameBottom) / 194, 0.96, grounded ? 1.2 : 1);
-  return stageAt(title, grounded ? 301 - 100 * scale : (nameBottom + 298) / 2, scale);
+  return stageAt(grounded ? 301 - 100 * scale : (nameBottom + 298) / 2, scale);
 }
 
 function letteringColour(palette: Palette, layout: Layout, grounded: boolean): string {
@@ -59,7 +54,7 @@ function letteringColour(palette: Palette, layout: Layout, grounded: boolean): s
 /** The full cover, with the name set large. */
 export const poster = memoiseByTitle((title): LetteredArtwork => {
   const palette = choosePalette(title);
-  const { shapes, grounded } = paint(title, palette);
+  const { shapes, grounded, mirrored } = paint(title, palette);
   const layout = chooseLayout(title.imdbId);
   const name = typesetName(title.name, layout, layout.atTop ? NAME_ROOM.top : NAME_ROOM.foot);
   const nameHeight = heightOf(name);
@@ -79,9 +74,10 @@ export const poster = memoiseByTitle((title): LetteredArtwork => {
     ...POSTER_FRAME,
     background: palette.field,
     shapes,
+    mirrored,
     stage: layout.atTop
-      ? stageUnderName(title, nameTop + nameHeight, grounded)
-      : stageAt(title, hasFloor ? 101 : 104, 1),
+      ? stageUnderName(nameTop + nameHeight, grounded)
+      : stageAt(hasFloor ? 101 : 104, 1),
     band: layout.banded ? { top: STAGE_SIZE, colour: palette.pale } : undefined,
     lettering: {
       lines,
@@ -95,9 +91,9 @@ export const poster = memoiseByTitle((title): LetteredArtwork => {
 /** The same picture, cropped closer, without text. */
 export const thumbnail = memoiseByTitle((title): Artwork => {
   const palette = choosePalette(title);
-  const { shapes, grounded } = paint(title, palette);
-  const stage = grounded ? stageAt(title, 166, 1.35) : stageAt(title, 150, 1);
-  return { ...POSTER_FRAME, background: palette.field, shapes, stage };
+  const { shapes, grounded, mirrored } = paint(title, palette);
+  const stage = grounded ? stageAt(166, 1.35) : stageAt(150, 1);
+  return { ...POSTER_FRAME, background: palette.field, shapes, mirrored, stage };
 });
 
 const nightPicture = memoiseByTitle((title) => {

@@ -5,21 +5,23 @@ import { type Palette, PALETTES } from './palettes';
 /** What a story of some tone may be drawn with. */
 export type Mood = { allows: (motif: MotifName) => boolean; palettes: readonly Palette[] };
 
-const { blush, lilac, sky, sage, cerise, charcoal, oxblood } = PALETTES;
+const { blush, lilac, sky, sage, cerise, charcoal, oxblood, midnight, paper, petrol, forest } =
+  PALETTES;
 const PASTELS = [blush, lilac, sky, sage, cerise];
 const ANY_PALETTE = Object.values(PALETTES);
 const WITHOUT_PASTELS = ANY_PALETTE.filter((palette) => !PASTELS.includes(palette));
+const SOMBRE = [charcoal, oxblood, midnight, paper, petrol, forest];
 const WITHOUT_MURK = ANY_PALETTE.filter((palette) => palette !== charcoal && palette !== oxblood);
 
-const COMIC: readonly MotifName[] = ['caper', 'balloons', 'burst', 'valentine'];
+const COMIC: readonly MotifName[] = ['caper', 'balloons', 'burst', 'valentine', 'creatures'];
 const MENACING: readonly MotifName[] = ['noir', 'vortex', 'target'];
 // prettier-ignore
 const DIGNIFIED: readonly MotifName[] = [
-  'door', 'front', 'monument', 'peaks', 'profile', 'skyline', 'solitude', 'stairs', 'vigil', 'woods',
+  'door', 'front', 'monument', 'peaks', 'profile', 'solitude', 'stairs', 'vigil', 'woods',
 ];
 
 /** Lists what is allowed, so that a new motif never reaches a grave film by accident. */
-const GRAVE: Mood = { allows: (motif) => DIGNIFIED.includes(motif), palettes: WITHOUT_PASTELS };
+const GRAVE: Mood = { allows: (motif) => DIGNIFIED.includes(motif), palettes: SOMBRE };
 
 /**
  * Genres cannot tell a tragicomedy from a light one (Life Is Beautiful is Comedy, Drama and
@@ -36,6 +38,7 @@ export function moodOf(genres: readonly Genre[]): Mood {
   const isDark = !isForChildren && hasAny('Horror', 'Crime', 'Thriller', 'Film-Noir');
 
   const avoided = mayBeGrave ? [...COMIC] : [];
+  if (isTrueStory) avoided.push('target');
   const allows: Mood['allows'] = (motif) => !avoided.includes(motif);
   if (isForChildren) {
     avoided.push('caper', ...MENACING);

@@ -1,6 +1,7 @@
 import * as action from './scenes/action';
 import * as capers from './scenes/capers';
 import * as city from './scenes/city';
+import * as creatures from './scenes/creatures';
 import * as frontier from './scenes/frontier';
 import * as hauntings from './scenes/hauntings';
 import * as lives from './scenes/lives';
@@ -34,6 +35,7 @@ export const MOTIFS = {
   ],
   chat: [studio.conversation, music.microphone],
   clue: [suspense.fingerprint],
+  creatures: [creatures.whale, creatures.owl, creatures.cat],
   door: [suspense.doorway],
   dunes: [wilds.dunes],
   embrace: [
@@ -42,6 +44,8 @@ export const MOTIFS = {
     romance.meetingOnBridge,
     romance.swans,
     romance.bloomInVase,
+    romance.faceToFace,
+    romance.perchedBirds,
   ],
   everyday: [lives.terrace, lives.coffee, lives.suitcase, lives.paperPlane],
   eye: [suspense.eye],
@@ -64,8 +68,8 @@ export const MOTIFS = {
   ],
   monolith: [space.monolith],
   monument: [city.colonnade],
-  noir: [city.stranger, city.streetLamp],
-  orbit: [space.ringedPlanet, space.launch, space.astronaut],
+  noir: [city.cellWindow, city.stranger, city.streetLamp],
+  orbit: [space.ringedPlanet, space.launch, space.astronaut, space.atom],
   peaks: [wilds.mountains],
   prize: [studio.prizeWheel, action.trophy],
   profile: [lives.echoedProfile, lives.cameo],
@@ -77,7 +81,7 @@ export const MOTIFS = {
     music.quavers,
     music.trumpet,
   ],
-  skyline: [city.skyline],
+  skyline: [city.suspensionBridge, city.skyline],
   solitude: [lives.longRoad, lives.autumnTree, lives.windowSeat, lives.emptyChair],
   spires: [wilds.castle, wilds.swordInStone],
   stage: [music.curtainUp],

@@ -15,7 +15,10 @@ const MIN_HEADLINE_SIZE = 19;
 /** A long word may go this small, since it is never broken. */
 const MIN_LONG_WORD_SIZE = 12;
 const SUBTITLE_SIZES: SizeRange = { min: 15, max: 18 };
-const SUBTITLE_HEIGHT = 50;
+/** Room for three, two and one lines: a subtitle gives way before its headline does. */
+const SUBTITLE_ROOMS = [50, 36, 18];
+/** Keeps the headline's descenders off the subtitle. */
+const SUBTITLE_GAP = 3;
 const MAX_WORDS = 14;
 const MAX_STACKED_WORDS = 7;
 const CAP_HEIGHT = 0.72;
@@ -102,20 +105,34 @@ function splitName(name: string): { headline: string; subtitle?: string } {
   return { headline: match?.[1] ?? name, subtitle: match?.[2] };
 }
 
+function setSubtitle(text: string, typeface: Typeface, room: number): SetName {
+  const { rows, isWhole } = setEvenly(text, typeface, room, SUBTITLE_SIZES);
+  const lower = (row: Row): Row => ({
+    ...row,
+    height: row.height + SUBTITLE_GAP,
+    baseline: row.baseline + SUBTITLE_GAP,
+  });
+  return { rows: rows.map((row, index) => (index === 0 ? lower(row) : row)), isWhole };
+}
+
+function setHeadline(text: string, { typeface, stacked }: NameStyle, room: number): SetName {
+  const sizes = { min: MIN_HEADLINE_SIZE, max: text.length < 5 ? 72 : 54 };
+  return (stacked ? setStacked(text, room) : undefined) ?? setEvenly(text, typeface, room, sizes);
+}
+
 /** Sets a name within the measure and `room` units of height. */
-export function typesetName(rawName: string, style: NameStyle, room: number): SetName {
+export function typesetName(rawName: string, latinStyle: NameStyle, room: number): SetName {
   const name = rawName.normalize().replace(/\s+/g, ' ').trim();
   if (!name) return OMITTED;
   const { headline, subtitle } = splitName(name);
   const isLatin = LATIN.test(name);
-  const tail = subtitle
-    ? setEvenly(subtitle, isLatin ? SANS : SYSTEM_BOLD, SUBTITLE_HEIGHT, SUBTITLE_SIZES)
-    : { rows: [], isWhole: true };
-  const headroom = room - heightOf(tail);
-  const sizes = { min: MIN_HEADLINE_SIZE, max: headline.length < 5 ? 72 : 54 };
-  const stacked = style.stacked && isLatin ? setStacked(headline, headroom) : undefined;
-  const head =
-    stacked ?? setEvenly(headline, isLatin ? style.typeface : SYSTEM_BOLD, headroom, sizes);
-  if (head.rows.length === 0) return OMITTED;
-  return { rows: [...head.rows, ...tail.rows], isWhole: head.isWhole && tail.isWhole };
+  const style = isLatin ? latinStyle : { typeface: SYSTEM_BOLD };
+  if (!subtitle) return setHeadline(headline, style, room);
+
+  for (const subtitleRoom of SUBTITLE_ROOMS) {
+    const tail = setSubtitle(subtitle, isLatin ? SANS : SYSTEM_BOLD, subtitleRoom);
+    const head = setHeadline(headline, style, room - heightOf(tail));
+    if (head.isWhole) return { rows: [...head.rows, ...tail.rows], isWhole: tail.isWhole };
+  }
+  return { ...setHeadline(headline, style, room), isWhole: false };
 }

@@ -1,5 +1,5 @@
 import { walker } from './figures';
-import { box, disc, ground, halfDisc, path, repeat } from './geometry';
+import { bothSides, box, disc, FAR, ground, halfDisc, path, repeat } from './geometry';
 import { fill, landscape, type Scene, stroke } from './scene';
 
 export const skyline: Scene = ({ lead, support, deep, pale }, dice) => {
@@ -81,5 +81,51 @@ export const colonnade: Scene = ({ lead, support, deep, pale }, dice) => {
         ground(86),
     ),
     fill(pale, disc(0, -30, 7)),
+  );
+};
+
+export const suspensionBridge: Scene = ({ lead, support, deep, pale }, dice) => {
+  const top = dice.between(-62, -44);
+  const sag = 32 - top;
+  const hangers = repeat(7, (index) => {
+    const x = (index - 3) * 13;
+    return path`M${x} 46V${32 - sag * (x / 54) ** 2}`;
+  });
+  const cables = path`M-122 46Q-76 30 -54 ${top}Q0 ${top + 2 * sag} 54 ${top}Q76 30 122 46`;
+  const towers = bothSides(
+    (side) => path`M${side * 54 - 5} ${top - 6}h10L${side * 54 + 9} 87h-18Z`,
+  );
+  return landscape(
+    fill(lead, disc(dice.between(-16, 16), -8, dice.between(62, 76))),
+    fill(support, box(-FAR, 62, 2 * FAR, 26)),
+    stroke(pale, 3, 'M-30 69H30M-16 78H16'),
+    stroke(deep, 2.5, cables + hangers),
+    fill(deep, `M-124 44H124L150 62H120L112 54H-112L-120 62H-150Z${towers}${ground(86)}`),
+  );
+};
+
+export const cellWindow: Scene = ({ lead, support, deep, pale }, dice) => {
+  const x = dice.between(-40, -22);
+  const shafts = repeat(
+    4,
+    (gap) => path`M${x - 31 + gap * 16.5} -18h12.5L${x + 14 + gap * 34} 87h-27Z`,
+  );
+  return landscape(
+    fill(
+      support,
+      path`M${x - 42} -10V-46a1 1 0 0 1 84 0V-10Z` +
+        box(44, -66, 30, 11) +
+        box(58, -51, 30, 11) +
+        box(-92, 30, 30, 11),
+    ),
+    fill(lead, shafts),
+    fill(pale, path`M${x - 31} -18V-46a1 1 0 0 1 62 0V-18Z`),
+    stroke(
+      deep,
+      4,
+      repeat(3, (bar) => path`M${x + (bar - 1) * 16.5} -18V${bar === 1 ? -78 : -73}`) +
+        path`M${x - 34} -18h68`,
+    ),
+    fill(deep, ground(86) + walker(x + 52, 86, 66, -1)),
   );
 };

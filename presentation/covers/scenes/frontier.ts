@@ -34,7 +34,7 @@ export const riderAmongButtes: Scene = ({ lead, support, deep, pale }, dice) => 
 };
 
 export const sheriffStar: Scene = ({ lead, support, deep, pale }, dice) => {
-  const points = dice.pick([5, 6]);
+  const points = 5;
   const tilt = dice.between(-14, 14);
   const studs = repeat(points, (index) => disc(...polar(76, (index * 360) / points - 90), 9));
   return emblem(

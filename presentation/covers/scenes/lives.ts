@@ -78,9 +78,9 @@ export const autumnTree: Scene = ({ lead, support, deep, pale }, dice) => {
   return landscape(
     fill(support, disc(-52, -10, dice.between(30, 38)) + disc(30, -22, dice.between(36, 44))),
     fill(lead, disc(-14, -36, dice.between(48, 54))),
-    fill(pale, leaves + walker(26, 72, 40)),
+    fill(pale, leaves),
     stroke(deep, 5, 'M-14 30V-56M-14 20L-54 -14M-14 4L26 -30M-14 -18L-34 -42'),
-    fill(deep, `M-17 0h6l5 72h-16Z${knoll(68)}`),
+    fill(deep, `M-17 0h6l5 72h-16Z${knoll(68)}${walker(22, 71, 38)}`),
   );
 };
 
@@ -103,14 +103,13 @@ export const windowSeat: Scene = ({ lead, support, deep, pale }, dice) => {
 };
 
 export const emptyChair: Scene = ({ lead, support, deep, pale }, dice) => {
-  const slant = dice.between(14, 30);
-  const pane = (x: number, y: number): string => path`M${x} ${y}l56 ${slant}v60l-56 ${-slant}Z`;
+  const cone = (spread: number): string => path`M-12 -56H12L${spread} 87H${-spread}Z`;
   return landscape(
-    fill(support, disc(0, 26, 96)),
-    fill(lead, pane(-62, -88) + pane(0, -86 + slant) + pane(-62, -22) + pane(0, -20 + slant)),
-    stroke(deep, 7, 'M-28 86V-28M28 86V-28M-28 -20H28M-28 -2H28M-34 36H34M-28 64H28'),
-    fill(pale, 'M4 -26H20L22 26L14 20L6 28Z'),
-    fill(deep, ground(86) + roundedBox(-38, 30, 76, 12, 4)),
+    fill(support, cone(116)),
+    fill(lead, cone(dice.between(66, 80))),
+    fill(pale, disc(0, -55, 10)),
+    stroke(deep, 5.5, 'M-25 86L-18 48L-25 0M-18 48H20L24 86M-21 68H21'),
+    fill(deep, `M-1.5 -91h3v14L26 -55H-26L-1.5 -77Z${roundedBox(-21, 42, 48, 9, 4)}${ground(86)}`),
   );
 };
 

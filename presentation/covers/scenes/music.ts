@@ -94,7 +94,7 @@ export const quavers: Scene = ({ lead, support, deep, pale }, dice) => {
     oval(x - 36, 48, 21, 17) +
     oval(x + 28, 34, 21, 17) +
     path`M${x - 23} -52l72 -16V34h-8V-42l-56 12V48h-8Z`;
-  return emblem(
+  const picture = emblem(
     stroke(
       support,
       3,
@@ -104,6 +104,7 @@ export const quavers: Scene = ({ lead, support, deep, pale }, dice) => {
     fill(deep, notes(5), tilt),
     fill(pale, notes(-2), tilt),
   );
+  return { ...picture, oneWay: true };
 };
 
 export const trumpet: Scene = ({ ink, lead, support, pale }, dice) => {

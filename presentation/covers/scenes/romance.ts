@@ -131,3 +131,36 @@ export const twoGlasses: Scene = ({ ink, lead, support, pale }, dice) => {
     fill(ink, heart(-78, 0.15) + sparkle(-34, -80, 7) + sparkle(34, -80, 7)),
   );
 };
+
+export const faceToFace: Scene = ({ lead, support, deep, pale }, dice) => {
+  const taller = dice.between(4, 16);
+  const head = (side: 1 | -1, y: number): string =>
+    path`M${side * 42} 87L${side * 40} ${y + 46}c${side * -16} 3 ${side * -25} 0 ${side * -23} -15` +
+    path`l${side * -4} -5l${side * 4} -4l${side * -5} -4l${side * 3} -8l${side * -12} -5l${side * 13} -25` +
+    path`c0 -24 ${side * 12} -42 ${side * 38} -42c${side * 40} 0 ${side * 56} 46 ${side * 28} 82` +
+    path`Q${side * 72} ${y + 44} ${side * 88} 87Z`;
+  return landscape(
+    fill(support, disc(0, -4, 84)),
+    fill(lead, head(-1, -taller)),
+    fill(pale, head(1, 6)),
+    stroke(deep, 3, path`M-40 ${-13 - taller}q7 7 15 0M25 -7q7 7 15 0`),
+    fill(deep, ground(86)),
+  );
+};
+
+export const perchedBirds: Scene = ({ lead, support, deep, pale }, dice) => {
+  const tilt = dice.between(-9, 9);
+  const songbird = (side: 1 | -1): string =>
+    path`M${side * 2} -26l${side * 10} -6c${side * 6} -18 ${side * 32} -16 ${side * 35} 4` +
+    path`c${side * 2} 16 ${side * 16} 26 ${side * 16} 50l${side * 12} 44l${side * -14} 4l${side * -14} -38` +
+    path`c${side * -30} 0 ${side * -44} -24 ${side * -34} -54Z`;
+  const leaves = [-74, -8, 62].map((x) => path`M${x} 34q${-4} 22 14 30q6 -20 -14 -30Z`).join('');
+  return emblem(
+    fill(lead, disc(0, -4, dice.between(74, 84))),
+    fill(support, leaves, tilt),
+    stroke(deep, 5, 'M-96 38Q0 26 96 36', tilt),
+    fill(pale, songbird(-1), tilt),
+    fill(deep, songbird(1) + disc(-23, -30, 2.6), tilt),
+    fill(pale, disc(23, -30, 2.6), tilt),
+  );
+};

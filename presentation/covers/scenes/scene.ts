@@ -5,8 +5,14 @@ import { round } from './geometry';
 /** One flat path, turned by `rotation` degrees about the centre of the stage. */
 export type Shape = { d: string; colour: string; rotation: number; strokeWidth?: number };
 
-/** At most seven shapes. A grounded picture stands on a floor of the deep ink. */
-export type Picture = { shapes: readonly Shape[]; grounded: boolean };
+export type Picture = {
+  /** At most seven. */
+  shapes: readonly Shape[];
+  /** Stands on a floor of the deep ink. */
+  grounded: boolean;
+  /** Would read backwards in a mirror. */
+  oneWay?: boolean;
+};
 
 /**
  * Draws on a 200 x 200 stage centred on (0, 0). Nothing rises above y = -92, and left of

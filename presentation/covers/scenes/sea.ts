@@ -4,7 +4,7 @@ import { bird, scallopedSea } from './figures';
 import { box, disc, path } from './geometry';
 import { fill, landscape, type Scene, type Shape } from './scene';
 
-function waves({ support, deep, pale }: Palette, dice: Dice): Shape[] {
+export function waves({ support, deep, pale }: Palette, dice: Dice): Shape[] {
   const span = dice.pick([34, 44]);
   return [
     fill(support, scallopedSea(61, span)),

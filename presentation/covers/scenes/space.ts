@@ -1,5 +1,5 @@
 import { stars, walker } from './figures';
-import { box, disc, ground, oval, path, repeat, roundedBox } from './geometry';
+import { box, disc, ground, oval, path, polar, repeat, roundedBox } from './geometry';
 import { emblem, fill, landscape, type Scene, stroke } from './scene';
 
 export const ringedPlanet: Scene = ({ ink, lead, support }, dice) => {
@@ -67,5 +67,17 @@ export const monolith: Scene = ({ lead, support, deep, pale }, dice) => {
     fill(deep, ground(62) + face),
     fill(pale, litSide + walker(-5, 62, 32)),
     fill(lead, furrows),
+  );
+};
+
+export const atom: Scene = ({ ink, lead, support }, dice) => {
+  const spin = dice.between(0, 60);
+  return emblem(
+    fill(support, disc(0, 0, dice.between(58, 68))),
+    ...[0, 60, 120].map((turn) => stroke(ink, 4, oval(0, 0, 82, 30), spin + turn)),
+    fill(
+      lead,
+      disc(0, 0, 19) + repeat(3, (electron) => disc(...polar(82, spin + electron * 120), 9)),
+    ),
   );
 };
