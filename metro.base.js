@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** Icons are imported one by one as SVG components, which spares every user a 390 kB icon font. */
+module.exports = function metroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
+  config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
+  config.resolver.sourceExts.push('svg');
+  return config;
+};
