@@ -1,0 +1,3 @@
+import { pointAtEmulators } from '@/dev/emulatorEnv';
+
+pointAtEmulators();

@@ -1,0 +1,36 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const againstEmulators = {
+  setupFiles: ['test/support/emulatorSetup.ts'],
+  // A function's first call starts a process for it.
+  testTimeout: 60_000,
+  hookTimeout: 120_000,
+};
+
+export default defineConfig({
+  resolve: { alias: { '@/': fileURLToPath(new URL('./', import.meta.url)) } },
+  test: {
+    exclude: ['**/node_modules/**', '**/dist/**', 'dev/.state/**'],
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['**/*.test.ts'],
+          exclude: ['test/{rules,functions,native,e2e}/**'],
+          // They share the processor with the emulators' start and the web build.
+          testTimeout: 30_000,
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'rules', include: ['test/rules/**/*.test.ts'], ...againstEmulators },
+      },
+      {
+        extends: true,
+        test: { name: 'functions', include: ['test/functions/**/*.test.ts'], ...againstEmulators },
+      },
+    ],
+  },
+});
