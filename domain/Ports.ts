@@ -1,0 +1,14 @@
+import type { Backend } from './repositories/Backend';
+import type { DeviceStorage } from './repositories/DeviceStorage';
+import type { Connectivity } from './services/Connectivity';
+import type { Device } from './services/Device';
+import type { Sessions } from './services/Sessions';
+
+/** Everything that screens may ask of the world outside them. */
+export interface Ports {
+  backend: Backend;
+  sessions: Sessions;
+  storage: DeviceStorage;
+  connectivity: Connectivity;
+  device: Device;
+}

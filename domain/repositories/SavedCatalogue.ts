@@ -1,0 +1,12 @@
+import type { ServiceDirectory } from '@/domain/entities/service';
+import type { TitleCard } from '@/domain/entities/title';
+import type { Watchable } from './Watchable';
+
+/** The part of the catalogue that this device keeps, so that saved titles show offline. */
+export interface SavedCatalogue {
+  directory: Watchable<ServiceDirectory | undefined>;
+  /** By IMDb id, for every title that is in the library, on a list or hidden. */
+  cards: Watchable<ReadonlyMap<string, TitleCard>>;
+  /** Call before saving a title, so that its row paints without a round trip. */
+  remember: (cards: readonly TitleCard[]) => void;
+}
