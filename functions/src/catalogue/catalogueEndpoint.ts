@@ -1,0 +1,21 @@
+import { browseCalls } from '@/domain/calls/browseCalls';
+import { cardCalls } from '@/domain/calls/cardCalls';
+import { searchCalls } from '@/domain/calls/searchCalls';
+import { browseHandlers } from '../browse/browseHandlers';
+import { searchHandlers } from '../search/searchHandlers';
+import { viewersOnly } from '../shared/access';
+import { serve, type Endpoint } from '../shared/serve';
+import type { Server } from '../shared/server';
+import { cardHandlers } from './cardHandlers';
+import { catalogueLoader } from './catalogueLoader';
+
+/** Functions scale apart and to zero, so everything that needs the snapshot shares this one. */
+export function catalogueEndpoint(server: Server): Endpoint {
+  const load = catalogueLoader(server.db);
+  return serve(server, {
+    calls: { ...cardCalls, ...browseCalls, ...searchCalls },
+    handlers: { ...cardHandlers(load), ...browseHandlers(load), ...searchHandlers(load) },
+    access: viewersOnly,
+    options: { memory: '2GiB', concurrency: 40 },
+  });
+}
