@@ -1,0 +1,3 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+
+export const SHEET_INPUT = { Input: BottomSheetTextInput };

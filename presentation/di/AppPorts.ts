@@ -1,0 +1,18 @@
+import { createContext, use, type ComponentType } from 'react';
+import type { Ports } from '@/domain/Ports';
+
+/** What an entry point hands the app. */
+export interface AppPorts extends Ports {
+  /** Resolves to nothing when the viewer cancels. */
+  promptForGoogleToken: () => Promise<string | undefined>;
+  /** Drawn above every screen, for an adapter that has a view of its own. */
+  Overlay?: ComponentType;
+}
+
+export const PortsContext = createContext<AppPorts | undefined>(undefined);
+
+export function usePorts(): AppPorts {
+  const ports = use(PortsContext);
+  if (!ports) throw new Error('usePorts was called outside the app’s root.');
+  return ports;
+}
