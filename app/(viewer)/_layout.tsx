@@ -1,0 +1,1 @@
+export { SessionGate as default } from '@/presentation/shell/SessionGate';

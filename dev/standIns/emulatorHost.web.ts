@@ -1,0 +1,1 @@
+export const emulatorHost: string = window.location.hostname;

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Column, Row } from '../components/Stacks';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { HEIGHT, RADIUS, SPACE, WIDTH } from '../constants/metrics';
+import { Logo } from '../drawings/Logo';
+import { themedStyles } from '../theme/theme';
+import { SECTIONS, useActiveSection } from './sections';
+
+const useStyles = themedStyles((colours) => ({
+  rail: { width: WIDTH.rail, borderRightWidth: 1, borderRightColor: colours.line },
+  content: { flexGrow: 1, padding: SPACE.lg, gap: SPACE.md },
+  brand: { paddingLeft: SPACE.sm, paddingTop: SPACE.md, paddingBottom: 20 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: HEIGHT.control,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+  },
+  activeLink: { backgroundColor: colours.accentSoft },
+  label: { flex: 1 },
+}));
+
+export function SideRail(): ReactNode {
+  const styles = useStyles();
+  const activeSection = useActiveSection();
+  // From a screen that lies over the tabs, going to one closes that screen.
+  const open = activeSection ? router.navigate : router.dismissTo;
+  return (
+    <View role="navigation" aria-label="Sections" style={styles.rail}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Row gap="sm" style={styles.brand}>
+          <Logo size={32} />
+          <Text variant="title" allowFontScaling={false}>
+            Houselights
+          </Text>
+        </Row>
+        <Column fill gap="xs">
+          {SECTIONS.map((section) => {
+            const active = section === activeSection;
+            const tone = active ? 'accentText' : 'muted';
+            return (
+              <Tappable
+                key={section.route}
+                role="link"
+                aria-current={active ? 'page' : undefined}
+                onPress={() => open(section.href)}
+                style={[styles.link, active && styles.activeLink]}
+              >
+                <Icon glyph={active ? section.activeIcon : section.icon} size={22} tone={tone} />
+                <Text variant="bodyBold" tone={tone} numberOfLines={1} style={styles.label}>
+                  {section.label}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </Column>
+      </ScrollView>
+    </View>
+  );
+}

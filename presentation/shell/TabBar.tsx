@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GlassBar } from '../components/GlassBar';
+import { Icon } from '../components/Icon';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { RADIUS, SPACE } from '../constants/metrics';
+import { themedStyles } from '../theme/theme';
+import { SECTIONS, useActiveSection, type Section } from './sections';
+
+const useStyles = themedStyles((colours) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.xs,
+    borderTopWidth: 1,
+    borderTopColor: colours.line,
+  },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  pill: {
+    width: 52,
+    height: 30,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  activePill: { backgroundColor: colours.accentSoft },
+}));
+
+/** A tab opens as it was left. Pressing the open one goes back to its first screen. */
+export function TabBar({ onOpen }: { onOpen: (section: Section) => void }): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const activeSection = useActiveSection();
+  return (
+    <GlassBar
+      role="navigation"
+      aria-label="Sections"
+      style={[styles.bar, { paddingBottom: bottom }]}
+    >
+      {SECTIONS.map((section) => {
+        const active = section === activeSection;
+        const tone = active ? 'accentText' : 'muted';
+        return (
+          <Tappable
+            key={section.route}
+            role="link"
+            aria-current={active ? 'page' : undefined}
+            accessibilityState={{ selected: active }}
+            onPress={() =>
+              active && router.canDismiss() ? router.dismissTo(section.href) : onOpen(section)
+            }
+            style={styles.tab}
+          >
+            <View style={[styles.pill, active && styles.activePill]}>
+              <Icon glyph={active ? section.activeIcon : section.icon} size={22} tone={tone} />
+            </View>
+            <Text variant="tab" tone={tone}>
+              {section.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </GlassBar>
+  );
+}

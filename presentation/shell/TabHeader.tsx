@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../components/Stacks';
+import { Text } from '../components/Text';
+import { HEIGHT, SPACE } from '../constants/metrics';
+import { useLayout } from '../hooks/useLayout';
+
+const styles = StyleSheet.create({
+  header: { minHeight: HEIGHT.topBar },
+  besideRail: { marginTop: SPACE.lg },
+  title: { flex: 1 },
+});
+
+/** The large title that opens a tab, with its actions on the right. */
+export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  const { hasRail, screenWidth } = useLayout();
+  return (
+    <Row gap="sm" style={[styles.header, hasRail && styles.besideRail]}>
+      <Text
+        variant={screenWidth < 360 ? 'title' : 'display'}
+        level={1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}

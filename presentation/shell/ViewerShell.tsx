@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
+import { WatchContextProvider } from '../watch/WatchContextProvider';
+import { Housekeeping } from './Housekeeping';
+import { PlainStack } from './PlainStack';
+import { SideRail } from './SideRail';
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});
+
+export function ViewerShell(): ReactNode {
+  const { hasRail } = useLayout();
+  return (
+    <WatchContextProvider>
+      <View style={styles.shell}>
+        {hasRail && <SideRail />}
+        <View role="main" style={styles.main}>
+          <PlainStack />
+        </View>
+      </View>
+      <Housekeeping />
+    </WatchContextProvider>
+  );
+}

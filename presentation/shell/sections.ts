@@ -1,0 +1,25 @@
+import { useSegments, type Href } from 'expo-router';
+import albumsOutline from 'ionicons/dist/svg/albums-outline.svg';
+import albums from 'ionicons/dist/svg/albums.svg';
+import compassOutline from 'ionicons/dist/svg/compass-outline.svg';
+import compass from 'ionicons/dist/svg/compass.svg';
+import type { Glyph } from '../components/Icon';
+
+export interface Section {
+  /** Its folder or file under app/(viewer)/(tabs). */
+  route: string;
+  href: Href;
+  label: string;
+  icon: Glyph;
+  activeIcon: Glyph;
+}
+
+export const SECTIONS: Section[] = [
+  { route: '(discover)', href: '/', label: 'Discover', icon: compassOutline, activeIcon: compass },
+  { route: 'library', href: '/library', label: 'Library', icon: albumsOutline, activeIcon: albums },
+];
+
+export function useActiveSection(): Section | undefined {
+  const segments: string[] = useSegments();
+  return SECTIONS.find((section) => segments[1] === '(tabs)' && segments[2] === section.route);
+}

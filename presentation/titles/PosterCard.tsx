@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import type { TitleCard } from '@/domain/entities/title';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { Cover } from '../covers/Cover';
+import { coverShowsWholeName } from '../covers/formats';
+import { AvailabilityLine, useAvailability } from '../watch/AvailabilityLine';
+import { RatingFacts } from './RatingFacts';
+import { useOpenTitle } from './useOpenTitle';
+
+interface Props {
+  card: TitleCard;
+  width: number;
+  rank?: number;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, borderRadius: 10 },
+  beneath: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  lines: { flex: 1, gap: 1 },
+});
+
+/** Cover lettering does not grow with the device's text size, so past this it gets a caption. */
+const LARGE_TEXT = 1.3;
+const NARROWEST_LETTERED_COVER = 80;
+
+export function PosterCard({ card, width, rank }: Props): ReactNode {
+  const openTitle = useOpenTitle();
+  const { spoken } = useAvailability(card);
+  const captioned =
+    width < NARROWEST_LETTERED_COVER ||
+    PixelRatio.getFontScale() > LARGE_TEXT ||
+    !coverShowsWholeName(card);
+  return (
+    <Tappable
+      role="link"
+      aria-label={[card.name, card.year, spoken].filter(Boolean).join(', ')}
+      testID="poster"
+      onPress={() => openTitle(card)}
+      style={[styles.card, { width }]}
+    >
+      <Cover title={card} width={width} />
+      {captioned && (
+        <Text variant="smallBold" numberOfLines={2}>
+          {card.name}
+        </Text>
+      )}
+      <View style={styles.beneath}>
+        {rank !== undefined && (
+          <Text variant="title" tone="faint" allowFontScaling={false}>
+            {rank}
+          </Text>
+        )}
+        <View style={styles.lines}>
+          <AvailabilityLine card={card} small />
+          <RatingFacts rating={card.rating} facts={[card.year]} variant="small" />
+        </View>
+      </View>
+    </Tappable>
+  );
+}
