@@ -1,12 +1,17 @@
 import { router } from 'expo-router';
+import cog from 'ionicons/dist/svg/settings-outline.svg';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Avatar } from '../components/Avatar';
 import { Icon } from '../components/Icon';
+import { MenuRow } from '../components/MenuRow';
 import { Column, Row } from '../components/Stacks';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { HEIGHT, RADIUS, SPACE, WIDTH } from '../constants/metrics';
+import { useViewer } from '../di/ViewerContext';
 import { Logo } from '../drawings/Logo';
+import { useWatchable } from '../hooks/useWatchable';
 import { themedStyles } from '../theme/theme';
 import { SECTIONS, useActiveSection } from './sections';
 
@@ -24,10 +29,12 @@ const useStyles = themedStyles((colours) => ({
   },
   activeLink: { backgroundColor: colours.accentSoft },
   label: { flex: 1 },
+  account: { paddingHorizontal: SPACE.sm },
 }));
 
 export function SideRail(): ReactNode {
   const styles = useStyles();
+  const { displayName, avatarUrl } = useWatchable(useViewer().account);
   const activeSection = useActiveSection();
   // From a screen that lies over the tabs, going to one closes that screen.
   const open = activeSection ? router.navigate : router.dismissTo;
@@ -60,6 +67,14 @@ export function SideRail(): ReactNode {
             );
           })}
         </Column>
+        <MenuRow
+          aria-label={`Settings, ${displayName}`}
+          label={displayName}
+          leading={<Avatar name={displayName} photoUrl={avatarUrl} size={36} />}
+          trailing={<Icon glyph={cog} tone="muted" />}
+          onPress={() => router.navigate('/settings')}
+          style={styles.account}
+        />
       </ScrollView>
     </View>
   );

@@ -4,6 +4,7 @@ import { Row } from '../components/Stacks';
 import { Text } from '../components/Text';
 import { HEIGHT, SPACE } from '../constants/metrics';
 import { useLayout } from '../hooks/useLayout';
+import { AccountButton } from './AccountButton';
 
 const styles = StyleSheet.create({
   header: { minHeight: HEIGHT.topBar },
@@ -26,6 +27,7 @@ export function TabHeader({ title, children }: { title: string; children?: React
         {title}
       </Text>
       {children}
+      <AccountButton />
     </Row>
   );
 }
