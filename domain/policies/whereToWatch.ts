@@ -1,4 +1,4 @@
-import type { Offer } from '@/domain/entities/offer';
+import { OFFER_KINDS, type Offer } from '@/domain/entities/offer';
 import type { CalendarDay } from '@/domain/entities/primitives';
 import type { TitleCard } from '@/domain/entities/title';
 
@@ -16,26 +16,32 @@ export function isLive(offer: Offer, today: CalendarDay): boolean {
   return offer.leavesOn === undefined || offer.leavesOn >= today;
 }
 
+export function costsExtra(offer: Offer): boolean {
+  return offer.kind === 'rent' || offer.kind === 'buy';
+}
+
 /** Renting or buying costs extra, so it never counts as streaming on a service. */
 export function streamsOn(
   offer: Offer,
   serviceIds: readonly string[],
   today: CalendarDay,
 ): boolean {
-  return (
-    (offer.kind === 'subscription' || offer.kind === 'free') &&
-    serviceIds.includes(offer.serviceId) &&
-    isLive(offer, today)
-  );
+  return !costsExtra(offer) && serviceIds.includes(offer.serviceId) && isLive(offer, today);
 }
 
 export function isIncluded(offer: Offer, context: WatchContext): boolean {
   return streamsOn(offer, context.ownedServiceIds, context.today);
 }
 
-function cheapest(offers: Offer[]): Offer | undefined {
-  const priceOf = (offer: Offer): number => offer.price ?? Number.MAX_SAFE_INTEGER;
-  return [...offers].sort((a, b) => priceOf(a) - priceOf(b))[0];
+const LAST = Number.MAX_SAFE_INTEGER;
+const lastDayOf = (offer: Offer): number => (offer.leavesOn ? Date.parse(offer.leavesOn) : LAST);
+
+const cheaperFirst = (a: Offer, b: Offer): number => (a.price ?? LAST) - (b.price ?? LAST);
+const longerLastingFirst = (a: Offer, b: Offer): number => lastDayOf(b) - lastDayOf(a);
+
+function ownedFirst(a: Offer, b: Offer, { ownedServiceIds }: WatchContext): number {
+  const owns = (offer: Offer): number => Number(ownedServiceIds.includes(offer.serviceId));
+  return owns(b) - owns(a);
 }
 
 /** The one answer to "where can I watch this?", for every card, row and screen. */
@@ -44,16 +50,17 @@ export function verdictFor(
   context: WatchContext,
 ): Verdict {
   if (card.country !== context.country) return { kind: 'unknown' };
-  const live = card.offers.filter((offer) => isLive(offer, context.today));
-  const ofKind = (kind: Offer['kind']): Offer[] => live.filter((offer) => offer.kind === kind);
+  const live = card.offers.filter((offer) => isLive(offer, context.today)).sort(longerLastingFirst);
 
   const included = live.find((offer) => isIncluded(offer, context));
   if (included) return { kind: 'included', offer: included };
-  const [free] = ofKind('free');
+  const free = live.find((offer) => offer.kind === 'free');
   if (free) return { kind: 'free', offer: free };
-  const [streams] = ofKind('subscription');
+  const streams = live.find((offer) => offer.kind === 'subscription');
   if (streams) return { kind: 'streams', offer: streams };
-  const paid = cheapest(ofKind('rent')) ?? cheapest(ofKind('buy'));
+
+  live.sort((a, b) => cheaperFirst(a, b) || ownedFirst(a, b, context));
+  const paid = live.find((offer) => offer.kind === 'rent') ?? live[0];
   return paid ? { kind: 'paid', offer: paid } : { kind: 'none' };
 }
 
@@ -73,4 +80,20 @@ export function verdictLine(verdict: Verdict, serviceName: (id: string) => strin
     case 'unknown':
       return 'Not checked yet';
   }
+}
+
+export interface OfferRow {
+  kind: Offer['kind'];
+  offers: Offer[];
+}
+
+/** The live offers by kind: the viewer's services first, then the cheapest. */
+export function offerRows(offers: readonly Offer[], context: WatchContext): OfferRow[] {
+  const live = offers
+    .filter((offer) => isLive(offer, context.today))
+    .sort((a, b) => ownedFirst(a, b, context) || cheaperFirst(a, b) || longerLastingFirst(a, b));
+  return OFFER_KINDS.map((kind) => ({
+    kind,
+    offers: live.filter((offer) => offer.kind === kind),
+  })).filter((row) => row.offers.length > 0);
 }

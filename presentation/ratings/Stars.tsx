@@ -13,6 +13,8 @@ interface Props {
   stars: number | undefined;
   /** Tapping the current rating clears it. */
   onChange: (stars: number | undefined) => void;
+  /** For a screen or sheet whose one job is rating. */
+  large?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -23,9 +25,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  large: { width: 56, height: 56 },
 });
 
-export function Stars({ label, stars, onChange }: Props): ReactNode {
+export function Stars({ label, stars, onChange, large }: Props): ReactNode {
   return (
     <Row role="radiogroup" aria-label={label}>
       {[1, 2, 3, 4, 5].map((value) => {
@@ -37,11 +40,11 @@ export function Stars({ label, stars, onChange }: Props): ReactNode {
             aria-label={countOf(value, 'star')}
             aria-checked={value === stars}
             onPress={() => onChange(value === stars ? undefined : value)}
-            style={styles.target}
+            style={[styles.target, large && styles.large]}
           >
             <Icon
               glyph={lit ? star : starOutline}
-              size={27}
+              size={large ? 40 : 27}
               tone={lit ? 'accentMark' : 'outline'}
             />
           </Tappable>

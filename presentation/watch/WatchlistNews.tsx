@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import type { CalendarDay } from '@/domain/entities/primitives';
+import type { TitleCard } from '@/domain/entities/title';
+import { formatDay } from '@/domain/policies/calendar';
+import { leavesWhen } from '@/domain/policies/offers/offerWording';
+import { newsAmong, type DatedCard } from '@/domain/policies/offers/watchlistNews';
+import { countOf } from '@/domain/policies/wording';
+import { Button } from '../components/Button';
+import { SectionHeading } from '../components/SectionHeading';
+import { SideScroller } from '../components/SideScroller';
+import { Column } from '../components/Stacks';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { RADIUS, SPACE } from '../constants/metrics';
+import { Cover } from '../covers/Cover';
+import { themedStyles } from '../theme/theme';
+import { useOpenTitle } from '../titles/useOpenTitle';
+import { AvailabilityLine, useAvailability } from './AvailabilityLine';
+import { useWatchlistCards } from './useWatchlistCards';
+import { useWatchContext } from './WatchContextProvider';
+
+const TILES_AT_A_TIME = 8;
+
+const useStyles = themedStyles((colours) => ({
+  news: { paddingVertical: SPACE.md },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    width: 224,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colours.cardEdge,
+    backgroundColor: colours.surface,
+  },
+  more: { alignSelf: 'center' },
+}));
+
+function NewsTile({ card, news }: { card: TitleCard; news: string }): ReactNode {
+  const openTitle = useOpenTitle();
+  const { spoken } = useAvailability(card);
+  return (
+    <Tappable
+      role="link"
+      aria-label={`${news}: ${card.name}, ${spoken}`}
+      onPress={() => openTitle(card)}
+      style={useStyles().tile}
+    >
+      <Cover title={card} width={44} />
+      <Column fill>
+        <Text variant="bodyBold" numberOfLines={1}>
+          {card.name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {news}
+        </Text>
+        <AvailabilityLine card={card} />
+      </Column>
+    </Tappable>
+  );
+}
+
+interface RailProps {
+  title: string;
+  items: DatedCard[];
+  newsOn: (day: CalendarDay) => string;
+}
+
+function NewsRail({ title, items, newsOn }: RailProps): ReactNode {
+  const styles = useStyles();
+  const [shown, setShown] = useState(TILES_AT_A_TIME);
+  if (items.length === 0) return null;
+  return (
+    <Column role="group" aria-label={title} gap="sm">
+      <SectionHeading title={title} aside={countOf(items.length, 'title')} />
+      <SideScroller>
+        {items.slice(0, shown).map(({ card, day }) => (
+          <NewsTile key={card.imdbId} card={card} news={newsOn(day)} />
+        ))}
+        {items.length > shown && (
+          <Button
+            label="Show more"
+            kind="secondary"
+            small
+            onPress={() => setShown(shown + TILES_AT_A_TIME)}
+            style={styles.more}
+          />
+        )}
+      </SideScroller>
+    </Column>
+  );
+}
+
+/** Low rails, so that the Watchlist itself still starts on the first screenful. Nothing when there is no news. */
+export function WatchlistNews(): ReactNode {
+  const styles = useStyles();
+  const { context } = useWatchContext();
+  const { arrived, leaving } = newsAmong(useWatchlistCards(), context);
+  if (arrived.length + leaving.length === 0) return null;
+  return (
+    <Column gap="lg" style={styles.news}>
+      <NewsRail
+        title="New on your services"
+        items={arrived}
+        newsOn={(day) => `Arrived ${formatDay(day)}`}
+      />
+      <NewsRail
+        title="Leaving soon"
+        items={leaving}
+        newsOn={(day) => leavesWhen(day, context.today)}
+      />
+    </Column>
+  );
+}
