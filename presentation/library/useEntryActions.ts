@@ -1,10 +1,14 @@
 import type { LibraryEntry, WatchStatus } from '@/domain/entities/libraryEntry';
 import type { TitleCard } from '@/domain/entities/title';
 import { withRating, withStatus } from '@/domain/policies/entryChanges';
+import type { Progress } from '@/domain/policies/library/progress';
+import { countOf } from '@/domain/policies/wording';
 import { showUndo } from '../components/toast/toast';
 import { usePorts } from '../di/AppPorts';
 import { useViewer } from '../di/ViewerContext';
 import { useRecord } from '../hooks/useWatchable';
+import { countListsHolding } from '../lists/listContents';
+import { countTowardsReview } from './reviewPrompt';
 
 export function useEntry(imdbId: string): LibraryEntry | undefined {
   return useRecord(useViewer().store.entries, imdbId);
@@ -13,32 +17,43 @@ export function useEntry(imdbId: string): LibraryEntry | undefined {
 interface EntryActions {
   setStatus: (card: TitleCard, status: WatchStatus) => void;
   rate: (card: TitleCard, stars: number | undefined) => void;
+  setProgress: (imdbId: string, progress: Progress) => void;
+  /** Clears the status. Named lists keep the title. */
   remove: (title: Pick<TitleCard, 'imdbId' | 'name'>) => void;
 }
 
 /** Every screen edits the library through these, so each gets the haptic and the Undo. */
 export function useEntryActions(): EntryActions {
-  const { device } = usePorts();
+  const ports = usePorts();
   const { store, catalogue } = useViewer();
   const { entries } = store;
 
-  function save(card: TitleCard, entry: LibraryEntry): void {
-    catalogue.remember([card]);
+  function save(entry: LibraryEntry, card?: TitleCard): void {
+    if (card && catalogue.cards.getState().get(card.imdbId) !== card) catalogue.remember([card]);
     entries.put(entry);
-    device.tap();
+    ports.device.tap();
   }
 
   return {
-    setStatus: (card, status) =>
-      save(card, withStatus(entries.get(card.imdbId), card, status, store.now())),
+    setStatus(card, status) {
+      save(withStatus(entries.get(card.imdbId), card, status, store.now()), card);
+      if (status === 'watched') countTowardsReview(ports, card.imdbId).catch(() => undefined);
+    },
     rate: (card, stars) =>
-      save(card, withRating(entries.get(card.imdbId), card, stars, store.now())),
+      save(withRating(entries.get(card.imdbId), card, stars, store.now()), card),
+    setProgress(imdbId, progress) {
+      const entry = entries.get(imdbId);
+      if (entry) save({ ...entry, ...progress });
+    },
     remove({ imdbId, name }) {
       const entry = entries.get(imdbId);
       if (!entry) return;
+      const card = catalogue.cards.getState().get(imdbId);
       entries.remove(imdbId);
-      device.tap();
-      showUndo(`Removed ${name}`, () => entries.put(entry));
+      ports.device.tap();
+      const lists = countListsHolding(store, imdbId);
+      const kept = lists > 0 ? `. It stays in ${countOf(lists, 'list')}.` : '';
+      showUndo(`Removed ${name}${kept}`, () => save(entry, card));
     },
   };
 }

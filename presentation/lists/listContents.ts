@@ -1,0 +1,15 @@
+import { listItemId, type ListItem, type NamedList } from '@/domain/entities/namedList';
+import type { ViewerStore } from '@/domain/repositories/ViewerStore';
+
+export function countListsHolding({ lists, listItems }: ViewerStore, imdbId: string): number {
+  return lists.getState().filter(({ id }) => listItems.get(listItemId({ watchlistId: id, imdbId })))
+    .length;
+}
+
+export function itemsOfList(items: readonly ListItem[], listId: string): ListItem[] {
+  return items.filter((item) => item.watchlistId === listId);
+}
+
+export function newestFirst(lists: readonly NamedList[]): NamedList[] {
+  return [...lists].sort((a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1));
+}
