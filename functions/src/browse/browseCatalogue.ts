@@ -1,0 +1,34 @@
+import type { browseCalls } from '@/domain/calls/browseCalls';
+import type { CheckedRequestOf } from '@/domain/calls/call';
+import type { CardPage } from '@/domain/calls/titleCalls';
+import { rankChart } from '@/domain/policies/charts';
+import type { CatalogueView } from '../catalogue/CatalogueView';
+import type { CatalogueTitle } from '../snapshot/pointer';
+import { CATALOGUE_ORDERS } from './catalogueOrders';
+
+function credits({ directors, cast }: CatalogueTitle, person: string): boolean {
+  return Boolean(directors?.includes(person) || cast?.includes(person));
+}
+
+export function browseCatalogue(
+  catalogue: CatalogueView,
+  request: CheckedRequestOf<typeof browseCalls.browse>,
+): CardPage {
+  const { context, chart, person, filter, sort, watchedIds, offset, limit } = request;
+  const passes = catalogue.matcher(filter, context, watchedIds);
+  const matches = (title: CatalogueTitle): boolean =>
+    (!person || credits(title, person)) && passes(title);
+
+  const charted = chart ? rankChart(chart, catalogue.trends, catalogue.byId).filter(matches) : [];
+  const inChart = new Set(charted);
+  const found = charted.concat(
+    CATALOGUE_ORDERS[sort](catalogue.titles).filter(
+      (title) => matches(title) && !inChart.has(title),
+    ),
+  );
+  return {
+    cards: found.slice(offset, offset + limit).map(catalogue.cardOf),
+    total: found.length,
+    charted: charted.length,
+  };
+}
