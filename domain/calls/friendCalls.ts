@@ -1,0 +1,50 @@
+import { z } from 'zod/v3';
+import { uidSchema } from '@/domain/entities/friendship';
+import { imdbIdSchema } from '@/domain/entities/primitives';
+import { usernameSchema } from '@/domain/entities/profile';
+import { MAX_NOTE_LENGTH, recommendationStateSchema } from '@/domain/entities/recommendation';
+import { reportReasonSchema } from '@/domain/entities/report';
+import { defineCalls } from './call';
+import { imdbIdsSchema } from './catalogueShapes';
+
+export const MAX_FRIENDS = 500;
+
+const byUsername = z.object({ username: usernameSchema });
+const byUid = z.object({ uid: uidSchema });
+const done = z.null();
+
+export const friendCalls = defineCalls('friends', {
+  /** Matches a whole username, in any case. */
+  find: { request: byUsername, reply: byUsername.nullable() },
+  request: { request: byUsername, reply: done },
+  accept: { request: byUid, reply: done },
+  decline: { request: byUid, reply: done },
+  withdraw: { request: byUid, reply: done },
+  unfriend: { request: byUid, reply: done },
+  block: { request: byUsername, reply: done },
+  unblock: { request: byUid, reply: done },
+  report: { request: byUsername.extend({ reason: reportReasonSchema }), reply: done },
+
+  /** Reaches all of the friends or none. Sending again with the same sendId delivers nothing twice. */
+  recommend: {
+    request: z.object({
+      sendId: z.string().uuid(),
+      imdbId: imdbIdSchema,
+      toIds: z.array(uidSchema).min(1).max(MAX_FRIENDS),
+      note: z.string().trim().max(MAX_NOTE_LENGTH).optional(),
+    }),
+    reply: done,
+  },
+  answer: {
+    request: z.object({
+      id: z.string().regex(/^[A-Za-z0-9][\w-]{0,299}$/),
+      state: recommendationStateSchema,
+    }),
+    reply: done,
+  },
+  /** For each friend, by uid, how many of these titles are on their shelf. */
+  overlap: {
+    request: z.object({ imdbIds: imdbIdsSchema }),
+    reply: z.record(z.object({ watchlist: z.number(), watching: z.number() })),
+  },
+});
