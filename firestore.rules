@@ -58,6 +58,11 @@ service cloud.firestore {
       return value.matches('tt[0-9]{7,10}');
     }
 
+    // Rules cannot loop, so a list of any length is checked as one text.
+    function areImdbIds(values) {
+      return values.join(' ').matches('(tt[0-9]{7,10}( |$))*');
+    }
+
     function isCount(value) {
       return value is int
         && value >= 1;
@@ -117,6 +122,28 @@ service cloud.firestore {
         && data.remind is bool;
     }
 
+    function isHiddenTitle(data, imdbId) {
+      return holdsOnly(data, ['imdbId', 'hiddenAt'])
+        && data.imdbId == imdbId
+        && data.hiddenAt is int;
+    }
+
+    function hasPremium(uid) {
+      let profile = profileOf(uid);
+      return profile.isPremium
+        && (!('premiumUntil' in profile) || profile.premiumUntil > request.time.toMillis());
+    }
+
+    function isList(data, id) {
+      return holdsOnly(data, ['id', 'name', 'createdAt', 'deleted', 'items', 'removed'])
+        && data.id == id
+        && (data.deleted || data.name.trim().size() >= 1)
+        && (data.deleted || data.name.size() <= 40)
+        && (data.deleted || data.createdAt is int)
+        && areImdbIds(data.items.keys())
+        && areImdbIds(data.removed.keys());
+    }
+
     match /friendships/{pair} {
       allow read: if request.auth.uid in resource.data.memberIds
         && isLive(request.auth.uid);
@@ -154,6 +181,60 @@ service cloud.firestore {
         allow read: if isOwner(uid);
         allow create, update: if isOwnRecord(uid)
           && (isTombstone(request.resource.data) || isSubscription(request.resource.data, id));
+      }
+
+      // A device writes this and reads it back, to learn the time and that its login holds.
+      match /sync/clock {
+        allow get: if isOwner(uid);
+        allow create, update: if isOwner(uid)
+          && request.resource.data == { 'syncedAt': request.time };
+      }
+
+      // The ids of the live lists, which rules could not otherwise count.
+      // It changes by the one id in `touched`, and only together with that list.
+      match /sync/lists {
+        function idsBefore() {
+          return (resource == null ? [] : resource.data.ids).toSet();
+        }
+
+        function isRegistry(data) {
+          let touched = [data.touched].toSet();
+          let watchlist = getAfter(/databases/$(database)/documents/users/$(uid)/watchlists/$(data.touched)).data;
+          return data.keys().hasOnly(['ids', 'touched'])
+            && data.ids.toSet().difference(touched) == idsBefore().difference(touched)
+            && (data.touched in data.ids) == !watchlist.deleted
+            && (data.ids.size() <= 3 || data.ids.size() <= idsBefore().size() || hasPremium(uid));
+        }
+
+        allow create, update: if isOwner(uid)
+          && isRegistry(request.resource.data);
+      }
+
+      match /watchlists/{id} {
+        function isRegistered() {
+          return id in getAfter(/databases/$(database)/documents/users/$(uid)/sync/lists).data.ids;
+        }
+
+        // A lapsed Premium keeps what it has, and cannot add to it.
+        function hasRoomFor(count) {
+          return count <= 10000
+            && (count <= 100 || hasPremium(uid) || count <= resource.data.items.size());
+        }
+
+        allow read: if isOwner(uid);
+        allow read: if isFriendOf(uid)
+          && resource.data.deleted == false;
+        allow create, update: if isOwnRecord(uid)
+          && isList(request.resource.data, id)
+          && isRegistered() == !request.resource.data.deleted
+          && hasRoomFor(request.resource.data.items.size());
+      }
+
+      match /hiddenTitles/{imdbId} {
+        allow read: if isOwner(uid);
+        allow create, update: if isOwnRecord(uid)
+          && isImdbId(imdbId)
+          && (isTombstone(request.resource.data) || isHiddenTitle(request.resource.data, imdbId));
       }
 
       match /libraryEntries/{imdbId} {

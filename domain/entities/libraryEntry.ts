@@ -25,7 +25,5 @@ export const libraryEntrySchema = z.object({
 export type LibraryEntry = z.infer<typeof libraryEntrySchema>;
 
 /** A title that the viewer told Pick for Me never to offer. */
-export interface HiddenTitle {
-  imdbId: string;
-  hiddenAt: number;
-}
+export const hiddenTitleSchema = z.object({ imdbId: imdbIdSchema, hiddenAt: instantSchema });
+export type HiddenTitle = z.infer<typeof hiddenTitleSchema>;

@@ -1,18 +1,21 @@
-import type { Instant } from './primitives';
+import { z } from 'zod/v3';
+import { imdbIdSchema, instantSchema } from './primitives';
 
-export interface NamedList {
-  id: string;
-  name: string;
-  createdAt: Instant;
-}
+export const namedListSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  createdAt: instantSchema,
+});
+export type NamedList = z.infer<typeof namedListSchema>;
 
-export interface ListItem {
-  watchlistId: string;
-  imdbId: string;
+export const listItemSchema = z.object({
+  watchlistId: z.string(),
+  imdbId: imdbIdSchema,
   /** Sparse, so that moving one item rewrites no other. */
-  position: number;
-  addedAt: Instant;
-}
+  position: z.number(),
+  addedAt: instantSchema,
+});
+export type ListItem = z.infer<typeof listItemSchema>;
 
 export function listItemId(item: Pick<ListItem, 'watchlistId' | 'imdbId'>): string {
   return `${item.watchlistId}:${item.imdbId}`;
