@@ -1,58 +1,113 @@
-import back from 'ionicons/dist/svg/chevron-back.svg';
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BackHeader } from '../components/BackHeader';
-import { Button } from '../components/Button';
+import { StyleSheet } from 'react-native';
+import type { TitleCard } from '@/domain/entities/title';
+import { Card } from '../components/Card';
 import { Divider } from '../components/Divider';
-import { IconButton } from '../components/IconButton';
-import { Notice } from '../components/Notice';
-import { Screen, ScrollBody } from '../components/Screen';
-import { Text } from '../components/Text';
+import { FadeIn } from '../components/FadeIn';
+import { Column, Row } from '../components/Stacks';
 import { SPACE } from '../constants/metrics';
-import { TornTicket } from '../drawings/TornTicket';
-import { goBack } from '../hooks/goBack';
+import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
+import { ProgressStepper } from '../library/ProgressStepper';
 import { StatusControl } from '../library/StatusControl';
+import { MoreLikeThis } from '../pick/MoreLikeThis';
 import { OwnRating } from '../ratings/OwnRating';
-import { TitleRowsSkeleton } from '../titles/TitleRow';
+import { useStarsOffered } from '../ratings/useStarsOffered';
+import { VerdictCard } from '../watch/VerdictCard';
+import { TitleAbout } from './TitleAbout';
+import { TitleFrame } from './TitleFrame';
 import { TitleHero } from './TitleHero';
-import type { TitleModel } from './useTitle';
+import { SavedCopyNote, TitleLoading, TitleUnavailable, TitleUnknown } from './TitleStates';
+import { useTitle, type TitleModel } from './useTitle';
+import { useTitleLayout } from './useTitleLayout';
 import { WhereToWatch } from './WhereToWatch';
 
-export function TitleScreen({ card, details, failed, retry }: TitleModel): ReactNode {
-  const { top } = useSafeAreaInsets();
+type BodyProps = TitleModel & { card: TitleCard };
+
+const styles = StyleSheet.create({
+  columns: { alignItems: 'flex-start', paddingVertical: SPACE.sm },
+  side: { width: '38%', minWidth: 328 },
+  action: { flexGrow: 1, flexBasis: 150 },
+});
+
+function ShareActions({ card }: { card: TitleCard }): ReactNode {
+  return (
+    <Row wrap gap="sm">
+      <Column style={styles.action}></Column>
+      <Column style={styles.action}></Column>
+    </Row>
+  );
+}
+
+function OneColumn({ card, title, worldwide, lookup }: BodyProps): ReactNode {
+  const starsOffered = useStarsOffered(card.imdbId);
+  const painted = useAfterFirstPaint();
+  return (
+    <>
+      <Column gap="md">
+        <VerdictCard card={card} />
+        <StatusControl card={card} />
+        <ProgressStepper card={card} />
+        {starsOffered && (
+          <FadeIn>
+            <Card>
+              <OwnRating card={card} />
+            </Card>
+          </FadeIn>
+        )}
+      </Column>
+      <WhereToWatch card={card} worldwide={worldwide} />
+      {painted && (
+        <>
+          <Divider />
+          {!starsOffered && <OwnRating card={card} />}
+          <ShareActions card={card} />
+          <TitleAbout card={card} title={title} loading={lookup === 'pending'} />
+          <MoreLikeThis card={card} />
+        </>
+      )}
+    </>
+  );
+}
+
+/** The title on the left, and what the viewer does with it on the right. */
+function TwoColumns({ card, title, worldwide, lookup }: BodyProps): ReactNode {
+  const painted = useAfterFirstPaint();
+  return (
+    <>
+      <Row gap="xxl" style={styles.columns}>
+        <Column fill gap="lg">
+          <VerdictCard card={card} />
+          <WhereToWatch card={card} worldwide={worldwide} />
+          <Divider />
+          {painted && <TitleAbout card={card} title={title} loading={lookup === 'pending'} />}
+        </Column>
+        <Column gap="md" style={styles.side}>
+          <StatusControl card={card} />
+          <ProgressStepper card={card} />
+          <Card>
+            <OwnRating card={card} />
+          </Card>
+          {painted && <ShareActions card={card} />}
+        </Column>
+      </Row>
+      {painted && <MoreLikeThis card={card} />}
+    </>
+  );
+}
+
+export function TitleScreen({ imdbId }: { imdbId: string }): ReactNode {
+  const model = useTitle(imdbId);
+  const Body = useTitleLayout().wide ? TwoColumns : OneColumn;
+  const { card, lookup } = model;
   if (!card) {
-    return (
-      <Screen title="Title">
-        <BackHeader title="Title" />
-        <ScrollBody>
-          {failed ? (
-            <Notice drawing={<TornTicket />} headline="Details unavailable, retry.">
-              <Button label="Retry" onPress={retry} />
-            </Notice>
-          ) : (
-            <TitleRowsSkeleton rows={1} />
-          )}
-        </ScrollBody>
-      </Screen>
-    );
+    if (lookup === 'unknown') return <TitleUnknown />;
+    return lookup === 'failed' ? <TitleUnavailable {...model} /> : <TitleLoading />;
   }
   return (
-    <Screen title={card.name} fullBleed>
-      <ScrollBody>
-        <TitleHero card={card} />
-        <StatusControl card={card} />
-        <WhereToWatch card={card} />
-        <Divider />
-        <OwnRating card={card} />
-        <Text tone="muted">{details?.title.plot}</Text>
-      </ScrollBody>
-      <IconButton
-        icon={back}
-        label="Back"
-        fill="glass"
-        onPress={() => goBack()}
-        style={{ position: 'absolute', top: top + SPACE.sm, left: SPACE.lg }}
-      />
-    </Screen>
+    <TitleFrame name={card.name}>
+      <TitleHero card={card} />
+      {lookup === 'failed' && <SavedCopyNote {...model} />}
+      <Body {...model} card={card} />
+    </TitleFrame>
   );
 }

@@ -1,57 +1,44 @@
-import tick from 'ionicons/dist/svg/checkmark-circle.svg';
 import type { ReactNode } from 'react';
-import { OFFER_KINDS } from '@/domain/entities/offer';
+import { View } from 'react-native';
+import type { OffersByCountry } from '@/domain/entities/offer';
 import type { TitleCard } from '@/domain/entities/title';
-import { isIncluded, isLive } from '@/domain/policies/whereToWatch';
-import { Chip } from '../components/Chip';
-import { SectionHeading } from '../components/SectionHeading';
-import { Column, Row } from '../components/Stacks';
+import { isLive, verdictFor } from '@/domain/policies/whereToWatch';
+import { Row } from '../components/Stacks';
 import { Text } from '../components/Text';
-import { SPACE } from '../constants/metrics';
-import { usePorts } from '../di/AppPorts';
-import { ServiceMark } from '../watch/ServiceMark';
+import { HEIGHT, SPACE } from '../constants/metrics';
+import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
+import { deferred } from '../shell/deferred';
+import { OfferRows } from '../watch/OfferRows';
+import { OldInfoNote } from '../watch/OldInfoNote';
+import { ServiceCase } from '../watch/ServiceCase';
 import { useWatchContext } from '../watch/WatchContextProvider';
 
-const KIND_LABELS = { subscription: 'Stream', free: 'Free', rent: 'Rent', buy: 'Buy' };
+const CountryCheck = deferred(async () => (await import('../watch/CountryCheck')).CountryCheck);
+const StreamsAbroad = deferred(async () => (await import('../watch/StreamsAbroad')).StreamsAbroad);
 
-export function WhereToWatch({ card }: { card: TitleCard }): ReactNode {
-  const { device } = usePorts();
-  const { context, serviceOf } = useWatchContext();
-  const live = card.offers.filter((offer) => isLive(offer, context.today));
-  const kinds = OFFER_KINDS.filter((kind) => live.some((offer) => offer.kind === kind));
+interface Props {
+  card: TitleCard;
+  /** Every country's offers, once the server has answered. */
+  worldwide: OffersByCountry | undefined;
+}
+
+export function WhereToWatch({ card, worldwide }: Props): ReactNode {
+  const { context } = useWatchContext();
+  const painted = useAfterFirstPaint();
+  const verdict = verdictFor(card, context);
+  const offers = verdict.offer ? card.offers.filter((offer) => isLive(offer, context.today)) : [];
   return (
-    <Column gap="xs">
-      <SectionHeading title="Where to watch" />
-      {live.length === 0 && <Text tone="muted">No streaming info for your region.</Text>}
-      {kinds.map((kind) => (
-        <Row key={kind}>
-          <Text variant="caption" tone="muted" style={{ minWidth: 58 }}>
-            {KIND_LABELS[kind]}
-          </Text>
-          <Row fill wrap style={{ columnGap: SPACE.sm }}>
-            {live
-              .filter((offer) => offer.kind === kind)
-              .map((offer) => {
-                const service = serviceOf(offer.serviceId);
-                const included = isIncluded(offer, context);
-                return (
-                  <Chip
-                    key={service.id}
-                    role="link"
-                    label={service.name}
-                    aria-label={
-                      included ? `${service.name}, included with your subscription` : service.name
-                    }
-                    look={included ? 'owned' : 'plain'}
-                    leading={<ServiceMark service={service} size={24} />}
-                    trailingIcon={included ? tick : undefined}
-                    onPress={() => void device.openLink(offer.url ?? service.homeUrl)}
-                  />
-                );
-              })}
-          </Row>
-        </Row>
-      ))}
-    </Column>
+    <View role="region" aria-label="Where to watch" style={{ marginVertical: -SPACE.xs }}>
+      <Row spread gap="sm" style={{ minHeight: HEIGHT.control }}>
+        <Text variant="heading" level={2} maxFontSizeMultiplier={1.3}>
+          Where to watch
+        </Text>
+        {painted && <CountryCheck />}
+      </Row>
+      <OfferRows offers={offers} />
+      <OldInfoNote serviceIds={offers.map((offer) => offer.serviceId)} />
+      {painted && ['free', 'streams'].includes(verdict.kind) && <ServiceCase card={card} />}
+      {verdict.kind === 'none' && worldwide && <StreamsAbroad offers={worldwide} />}
+    </View>
   );
 }

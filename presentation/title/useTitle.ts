@@ -1,34 +1,78 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
+import { useEffect, useState } from 'react';
+import { Refusal } from '@/domain/calls/Refusal';
 import { titleCalls } from '@/domain/calls/titleCalls';
 import type { OffersByCountry } from '@/domain/entities/offer';
+import { imdbIdSchema } from '@/domain/entities/primitives';
 import { toCard, type Title, type TitleCard } from '@/domain/entities/title';
+import { usePorts } from '../di/AppPorts';
 import { useViewer } from '../di/ViewerContext';
 import { hasFailed } from '../hooks/hasFailed';
 import { useCall } from '../hooks/useCall';
 import { useSelected } from '../hooks/useWatchable';
 import { tappedCardKey } from '../titles/useOpenTitle';
 import { useWatchContext } from '../watch/WatchContextProvider';
+import { keepViewed, readViewed } from './viewedTitles';
 
 export interface TitleModel {
   /** From the server once it has answered, and until then from what this device has. */
   card: TitleCard | undefined;
-  details: { title: Title; offers: OffersByCountry } | undefined;
-  failed: boolean;
+  /** With the plot and cast, which a card lacks. */
+  title: Title | undefined;
+  worldwide: OffersByCountry | undefined;
+  lookup: 'pending' | 'found' | 'failed' | 'unknown';
+  retrying: boolean;
   retry: () => void;
 }
 
 export function useTitle(imdbId: string): TitleModel {
   const queries = useQueryClient();
+  const { storage } = usePorts();
+  const { uid, catalogue } = useViewer();
   const { country } = useWatchContext().context;
+
+  const wellFormed = imdbIdSchema.safeParse(imdbId).success;
+  const query = useCall(titleCalls.resolve, { imdbId }, { enabled: wellFormed });
+  const { data: answer, isFetchedAfterMount: justAnswered } = query;
+  const failed = hasFailed(query);
+
   const [tapped] = useState(() => queries.getQueryData<TitleCard>(tappedCardKey(imdbId)));
-  const saved = useSelected(useViewer().catalogue.cards, (cards) => cards.get(imdbId));
-  const query = useCall(titleCalls.resolve, { imdbId });
-  const details = query.data;
+  const saved = useSelected(catalogue.cards, (cards) => cards.get(imdbId));
+  const viewedTitles = useQuery({
+    queryKey: ['viewedTitles', uid, imdbId],
+    queryFn: () => readViewed(storage, uid),
+    enabled: !answer && (failed || !tapped),
+    gcTime: 0,
+  }).data;
+  const viewed = viewedTitles?.find((title) => title.imdbId === imdbId);
+
+  useEffect(() => {
+    if (!answer) return;
+    const card = toCard(answer.title, country, answer.offers[country]);
+    void keepViewed(storage, uid, { ...answer.title, ...card });
+    // A saved title's row must not go on giving an answer that this screen has just corrected.
+    const row = catalogue.cards.getState().get(card.imdbId);
+    if (justAnswered && row && !isEqual(row.offers, card.offers)) catalogue.remember([card]);
+  }, [answer, justAnswered, country, storage, uid, catalogue]);
+
+  function lookup(): TitleModel['lookup'] {
+    const refusal = query.error instanceof Refusal ? query.error.reason : undefined;
+    if (!wellFormed || refusal === 'unknown-title') return 'unknown';
+    if (failed && (answer || viewedTitles)) return 'failed';
+    return answer ? 'found' : 'pending';
+  }
+
+  const viewedCard = viewed && toCard(viewed, viewed.country, viewed.offers);
+  const known = [tapped, saved, viewedCard].filter((card) => card !== undefined);
   return {
-    card: details ? toCard(details.title, country, details.offers[country]) : (tapped ?? saved),
-    details,
-    failed: hasFailed(query),
+    card: answer
+      ? toCard(answer.title, country, answer.offers[country])
+      : (known.find((card) => card.country === country) ?? known[0]),
+    title: answer?.title ?? viewed,
+    worldwide: answer?.offers,
+    lookup: lookup(),
+    retrying: query.isFetching,
     retry: () => void query.refetch(),
   };
 }
