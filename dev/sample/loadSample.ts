@@ -8,7 +8,13 @@ import { PROJECT_ID } from '../emulators';
 import { emulatedServer } from '../seedRecords';
 import { createSampleAccounts } from './sampleAccounts';
 import { sampleAvailabilityCsv } from './sampleOffers';
+import { giveSampleSubscriptions } from './sampleSubscriptions';
 import { SAMPLE_TITLES } from './sampleTables';
+
+async function furnishAccounts(): Promise<void> {
+  const accounts = await createSampleAccounts();
+  await giveSampleSubscriptions(accounts);
+}
 
 /** Loads the sample through the real import, once. Later starts only date its offers afresh. */
 export async function loadSample(): Promise<void> {
@@ -26,6 +32,6 @@ export async function loadSample(): Promise<void> {
     await sendImport(operator, kind, await readFile(join(__dirname, `${kind}.csv`)));
   }
   await sendImport(operator, 'availability', Buffer.from(sampleAvailabilityCsv(new Date())));
-  if (!loadedOn) await createSampleAccounts();
+  if (!loadedOn) await furnishAccounts();
   await marker.set({ day: today });
 }

@@ -1,5 +1,5 @@
-import { use, useState, type ReactNode } from 'react';
-import type { TextInputProps } from 'react-native';
+import { use, useState, type ReactNode, type Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 import { HEIGHT, RADIUS, SPACE } from '../constants/metrics';
 import { TYPE } from '../constants/typography';
 import { themedStyles, useColours } from '../theme/theme';
@@ -8,6 +8,7 @@ import { InputContext } from './sheet/InputContext';
 import { Row } from './Stacks';
 
 interface Props extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
