@@ -6,6 +6,7 @@ import { startApp } from '@/presentation/shell/startApp';
 import { emulatorPorts, PROJECT_ID } from './emulators';
 import { AccountChooser, chooseAccount } from './standIns/AccountChooser';
 import { emulatorHost } from './standIns/emulatorHost';
+import { localNotifier } from './standIns/localNotifier';
 
 const ports = emulatorPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0));
 const firebase = connectFirebase(
@@ -18,7 +19,7 @@ connectAuthEmulator(firebase.auth, `http://${emulatorHost}:${ports.auth}`, {
 connectFunctionsEmulator(firebase.functions, emulatorHost, ports.functions);
 
 startApp({
-  ...assemblePorts(firebase),
+  ...assemblePorts(firebase, localNotifier),
   promptForGoogleToken: chooseAccount,
   Overlay: AccountChooser,
 });

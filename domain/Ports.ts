@@ -1,8 +1,10 @@
 import type { Backend } from './repositories/Backend';
+import type { Circle } from './repositories/Circle';
 import type { DeviceStorage } from './repositories/DeviceStorage';
 import type { Connectivity } from './services/Connectivity';
 import type { Device } from './services/Device';
-import type { Sessions } from './services/Sessions';
+import type { DeviceReminders, LeftReminders } from './services/Reminders';
+import type { Sessions, Viewer } from './services/Sessions';
 
 /** Everything that screens may ask of the world outside them. */
 export interface Ports {
@@ -11,4 +13,7 @@ export interface Ports {
   storage: DeviceStorage;
   connectivity: Connectivity;
   device: Device;
+  openCircle: (viewer: Viewer) => Circle;
+  deviceReminders: DeviceReminders;
+  leftReminders: LeftReminders;
 }

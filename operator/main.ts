@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import type { Functions } from 'firebase/functions';
 import { connectOperator } from './connectOperator';
 import { importCommand } from './importCommand';
+import { reportsCommand } from './reportsCommand';
 import { operatorTarget } from './target';
 
 const program = new Command('operator')
@@ -12,5 +13,6 @@ const connect = (): Promise<Functions> => connectOperator(operatorTarget(program
 
 program
   .addCommand(importCommand(connect))
+  .addCommand(reportsCommand(connect))
   .parseAsync()
   .catch((error: Error) => program.error(error.message));

@@ -1,5 +1,10 @@
 import { catalogueEndpoint } from './catalogue/catalogueEndpoint';
+import { friendsEndpoint } from './friends/friendsEndpoint';
+import { reportsEndpoint } from './friends/reports';
+import { shelfTrigger } from './friends/shelves';
 import { importEndpoint } from './import/importEndpoint';
+import { leaveReminders } from './reminders/leaveReminders';
+import { remindersEndpoint } from './reminders/remindersEndpoint';
 import { schedule } from './shared/schedule';
 import { connectServer } from './shared/server';
 import { signUpEndpoint } from './signUp/signUpEndpoint';
@@ -13,7 +18,12 @@ export function createFunctions(): Record<string, unknown> {
     signUp: signUpEndpoint(server),
     titles: titlesEndpoint(server),
     catalogue: catalogueEndpoint(server),
+    friends: friendsEndpoint(server),
+    reminders: remindersEndpoint(server),
     importCatalogue: importEndpoint(server),
+    reports: reportsEndpoint(server),
+    shareShelf: shelfTrigger(server),
+    leaveReminders: schedule('every 30 minutes', () => leaveReminders(server)),
     updateTrends: schedule('every 15 minutes', () => updateTrends(server)),
   };
 }

@@ -3,6 +3,7 @@ import cog from 'ionicons/dist/svg/settings-outline.svg';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Avatar } from '../components/Avatar';
+import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { MenuRow } from '../components/MenuRow';
 import { Column, Row } from '../components/Stacks';
@@ -14,6 +15,7 @@ import { Logo } from '../drawings/Logo';
 import { useWatchable } from '../hooks/useWatchable';
 import { themedStyles } from '../theme/theme';
 import { SECTIONS, useActiveSection } from './sections';
+import { useSectionBadges } from './useSectionBadges';
 
 const useStyles = themedStyles((colours) => ({
   rail: { width: WIDTH.rail, borderRightWidth: 1, borderRightColor: colours.line },
@@ -35,6 +37,7 @@ const useStyles = themedStyles((colours) => ({
 export function SideRail(): ReactNode {
   const styles = useStyles();
   const { displayName, avatarUrl } = useWatchable(useViewer().account);
+  const badges = useSectionBadges();
   const activeSection = useActiveSection();
   // From a screen that lies over the tabs, going to one closes that screen.
   const open = activeSection ? router.navigate : router.dismissTo;
@@ -63,6 +66,7 @@ export function SideRail(): ReactNode {
                 <Text variant="bodyBold" tone={tone} numberOfLines={1} style={styles.label}>
                   {section.label}
                 </Text>
+                <Badge count={badges[section.route] ?? 0} />
               </Tappable>
             );
           })}

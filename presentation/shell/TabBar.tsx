@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge } from '../components/Badge';
 import { GlassBar } from '../components/GlassBar';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
@@ -9,6 +10,7 @@ import { Text } from '../components/Text';
 import { RADIUS, SPACE } from '../constants/metrics';
 import { themedStyles } from '../theme/theme';
 import { SECTIONS, useActiveSection, type Section } from './sections';
+import { useSectionBadges } from './useSectionBadges';
 
 const useStyles = themedStyles((colours) => ({
   bar: {
@@ -25,6 +27,7 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 6 },
   activePill: { backgroundColor: colours.accentSoft },
 }));
 
@@ -32,6 +35,7 @@ const useStyles = themedStyles((colours) => ({
 export function TabBar({ onOpen }: { onOpen: (section: Section) => void }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const badges = useSectionBadges();
   const activeSection = useActiveSection();
   return (
     <GlassBar
@@ -59,6 +63,9 @@ export function TabBar({ onOpen }: { onOpen: (section: Section) => void }): Reac
             <Text variant="tab" tone={tone}>
               {section.label}
             </Text>
+            <View style={styles.badge}>
+              <Badge count={badges[section.route] ?? 0} />
+            </View>
           </Tappable>
         );
       })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FriendsProvider } from '../friends/FriendsProvider';
 import { useLayout } from '../hooks/useLayout';
 import { WatchContextProvider } from '../watch/WatchContextProvider';
 import { Housekeeping } from './Housekeeping';
@@ -15,13 +16,15 @@ export function ViewerShell(): ReactNode {
   const { hasRail } = useLayout();
   return (
     <WatchContextProvider>
-      <View style={styles.shell}>
-        {hasRail && <SideRail />}
-        <View role="main" style={styles.main}>
-          <PlainStack />
+      <FriendsProvider>
+        <View style={styles.shell}>
+          {hasRail && <SideRail />}
+          <View role="main" style={styles.main}>
+            <PlainStack />
+          </View>
         </View>
-      </View>
-      <Housekeeping />
+        <Housekeeping />
+      </FriendsProvider>
     </WatchContextProvider>
   );
 }

@@ -3,6 +3,12 @@ import albumsOutline from 'ionicons/dist/svg/albums-outline.svg';
 import albums from 'ionicons/dist/svg/albums.svg';
 import compassOutline from 'ionicons/dist/svg/compass-outline.svg';
 import compass from 'ionicons/dist/svg/compass.svg';
+import peopleOutline from 'ionicons/dist/svg/people-outline.svg';
+import people from 'ionicons/dist/svg/people.svg';
+import sparklesOutline from 'ionicons/dist/svg/sparkles-outline.svg';
+import sparkles from 'ionicons/dist/svg/sparkles.svg';
+import walletOutline from 'ionicons/dist/svg/wallet-outline.svg';
+import wallet from 'ionicons/dist/svg/wallet.svg';
 import type { Glyph } from '../components/Icon';
 
 export interface Section {
@@ -17,6 +23,15 @@ export interface Section {
 export const SECTIONS: Section[] = [
   { route: '(discover)', href: '/', label: 'Discover', icon: compassOutline, activeIcon: compass },
   { route: 'library', href: '/library', label: 'Library', icon: albumsOutline, activeIcon: albums },
+  { route: 'pick', href: '/pick', label: 'Pick', icon: sparklesOutline, activeIcon: sparkles },
+  { route: 'friends', href: '/friends', label: 'Friends', icon: peopleOutline, activeIcon: people },
+  {
+    route: 'subscriptions',
+    href: '/subscriptions',
+    label: 'Subscriptions',
+    icon: walletOutline,
+    activeIcon: wallet,
+  },
 ];
 
 export function useActiveSection(): Section | undefined {

@@ -27,7 +27,9 @@ test('a repeated sign-up returns the first profile and reserves no second name',
     username: viewer.username,
     isPremium: false,
   });
-  expect(await viewer.backend.call(signUpCalls.checkUsername, { username: another })).toEqual({
+  expect(
+    await (await signIn()).backend.call(signUpCalls.checkUsername, { username: another }),
+  ).toEqual({
     available: true,
   });
 });

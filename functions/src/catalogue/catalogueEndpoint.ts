@@ -1,7 +1,9 @@
 import { browseCalls } from '@/domain/calls/browseCalls';
 import { cardCalls } from '@/domain/calls/cardCalls';
+import { pickCalls } from '@/domain/calls/pickCalls';
 import { searchCalls } from '@/domain/calls/searchCalls';
 import { browseHandlers } from '../browse/browseHandlers';
+import { pickHandlers } from '../pick/pickHandlers';
 import { searchHandlers } from '../search/searchHandlers';
 import { viewersOnly } from '../shared/access';
 import { serve, type Endpoint } from '../shared/serve';
@@ -13,8 +15,13 @@ import { catalogueLoader } from './catalogueLoader';
 export function catalogueEndpoint(server: Server): Endpoint {
   const load = catalogueLoader(server.db);
   return serve(server, {
-    calls: { ...cardCalls, ...browseCalls, ...searchCalls },
-    handlers: { ...cardHandlers(load), ...browseHandlers(load), ...searchHandlers(load) },
+    calls: { ...cardCalls, ...browseCalls, ...searchCalls, ...pickCalls },
+    handlers: {
+      ...cardHandlers(load),
+      ...browseHandlers(load),
+      ...searchHandlers(load),
+      ...pickHandlers(load),
+    },
     access: viewersOnly,
     options: { memory: '2GiB', concurrency: 40 },
   });

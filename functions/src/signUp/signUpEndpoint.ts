@@ -50,9 +50,11 @@ export function signUpEndpoint(server: Server): Endpoint {
     calls: signUpCalls,
     access: anyAccount,
     handlers: {
-      checkUsername: async ({ username }) => ({
-        available: !(await usernameRef(server.db, username).get()).exists,
-      }),
+      async checkUsername({ username }, { profile }) {
+        // Otherwise a viewer who cannot find someone could learn here that they are blocked.
+        if (profile) throw new Refusal('signed-up', 'You already have a username.');
+        return { available: !(await usernameRef(server.db, username).get()).exists };
+      },
       createProfile: (request, caller) => createProfile(server, request, caller),
     },
   });
