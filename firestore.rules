@@ -144,9 +144,15 @@ service cloud.firestore {
         && areImdbIds(data.removed.keys());
     }
 
-    match /friendships/{pair} {
-      allow read: if request.auth.uid in resource.data.memberIds
-        && isLive(request.auth.uid);
+    function isShelf(data) {
+      return data.keys().hasOnly(['version', 'watching', 'watchlist', 'lastSaved'])
+        && data.version == 1
+        && data.watching is list
+        && data.watching.size() <= 10000
+        && data.watchlist is string
+        && data.watchlist.size() <= 260000
+        && data.lastSaved is list
+        && data.lastSaved.size() <= 3;
     }
 
     match /recommendations/{id} {
@@ -167,14 +173,15 @@ service cloud.firestore {
 
       // Written by functions, for the owner's eyes.
       match /{fromServer}/{id} {
-        allow read: if fromServer in ['feed', 'blocks', 'reminders']
+        allow read: if fromServer in ['contacts', 'reminders']
           && isOwner(uid);
       }
 
       // What friends may see of the library, whose own entries carry ratings and notes.
       match /shared/shelf {
         allow get: if isOwner(uid) || isFriendOf(uid);
-        allow create, update: if isOwner(uid);
+        allow create, update: if isOwner(uid)
+          && isShelf(request.resource.data);
       }
 
       match /subscriptions/{id} {

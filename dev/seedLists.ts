@@ -10,9 +10,9 @@ export async function seedList(
   const { db } = emulatedServer();
   const id = crypto.randomUUID();
   const now = Date.now();
-  const items = imdbIds.map((imdbId, position) => [
+  const items = imdbIds.map((imdbId, index) => [
     imdbId,
-    { position, addedAt: now, updatedAt: now },
+    { position: index * 1024, addedAt: now, updatedAt: now },
   ]);
   await db
     .batch()

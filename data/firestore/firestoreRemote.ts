@@ -1,85 +1,120 @@
+import { chunk } from 'es-toolkit/array';
+import { withTimeout } from 'es-toolkit/promise';
+import type { Firestore as LiveFirestore } from 'firebase/firestore';
 import {
   collection,
   doc,
-  onSnapshot,
+  documentId,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
   query,
   serverTimestamp,
   setDoc,
+  startAfter,
   Timestamp,
   updateDoc,
   where,
-  type DocumentSnapshot,
+  writeBatch,
+  type DocumentReference,
   type Firestore,
   type FirestoreError,
-} from 'firebase/firestore';
-import { libraryEntrySchema } from '@/domain/entities/libraryEntry';
-import { preferencesSchema } from '@/domain/entities/profile';
-import { PREFERENCES_ID } from '@/domain/repositories/ViewerStore';
-import type { Revision, SyncRemote } from '../sync/SyncRemote';
+  type Query,
+} from 'firebase/firestore/lite';
+import { splitListItemId, type ListItem } from '@/domain/entities/namedList';
+import type { TableName } from '@/domain/repositories/ViewerStore';
+import type { Batch, ChangePage, Revision, SendOutcome, SyncRemote } from '../sync/SyncRemote';
+import { writeList, writeListItems } from './listWrites';
+import { storedRevisions } from './storedRevisions';
+import { COLLECTIONS, watchChanges } from './watchChanges';
 
-const OVERLAP_MS = 5000;
+const PAGE_SIZE = 1000;
+const MOST_IDS_A_QUERY = 30;
+const TIMEOUT_MS = 60_000;
 
-function entryRevision(stored: DocumentSnapshot): Revision {
-  const value = stored.get('deleted') ? null : libraryEntrySchema.parse(stored.data());
-  return { table: 'entries', id: stored.id, value, updatedAt: stored.get('updatedAt') };
+/** A request into a dead network may never end by itself. */
+const inTime = <Result>(request: () => Promise<Result>): Promise<Result> =>
+  withTimeout(request, TIMEOUT_MS);
+
+function documentOf(profile: DocumentReference, table: TableName, id: string): DocumentReference {
+  if (table === 'preferences') return profile;
+  const name = table === 'listItems' ? splitListItemId(id).watchlistId : id;
+  return doc(profile, COLLECTIONS[table], name);
 }
 
-export function firestoreRemote(db: Firestore, uid: string): SyncRemote {
-  const profile = doc(db, 'users', uid);
-  const entries = collection(profile, 'libraryEntries');
+async function write(
+  profile: DocumentReference,
+  { table, revisions }: Batch,
+): Promise<SendOutcome> {
+  const [first] = revisions as [Revision];
+  if (table === 'lists') return writeList(profile, first);
+  if (table === 'listItems') {
+    return writeListItems(documentOf(profile, table, first.id), revisions as Revision<ListItem>[]);
+  }
+  const batch = writeBatch(profile.firestore);
+  for (const { id, value, updatedAt } of revisions) {
+    const data = { ...(value ?? { deleted: true }), updatedAt, syncedAt: serverTimestamp() };
+    if (table === 'preferences') batch.update(profile, data);
+    else batch.set(documentOf(profile, table, id), { ...data, userId: profile.id });
+  }
+  await batch.commit();
+  return 'stored';
+}
 
+function asDenial(error: FirestoreError): SendOutcome {
+  if (error.code === 'permission-denied' || error.code === 'invalid-argument') return 'denied';
+  throw error;
+}
+
+async function read(profile: DocumentReference, { table, revisions }: Batch): Promise<Revision[]> {
+  if (table === 'preferences') return storedRevisions(table, await getDoc(profile));
+  const names = new Set(revisions.map(({ id }) => documentOf(profile, table, id).id));
+  const found = await Promise.all(
+    chunk([...names], MOST_IDS_A_QUERY).map((some) =>
+      getDocs(query(collection(profile, COLLECTIONS[table]), where(documentId(), 'in', some))),
+    ),
+  );
+  return found.flatMap(({ docs }) => docs).flatMap((stored) => storedRevisions(table, stored));
+}
+
+/** Pages by document and not by time, since all of a batch shares one `syncedAt`. */
+async function readPage(table: TableName, changes: Query): Promise<ChangePage> {
+  const { docs } = await inTime(() => getDocs(query(changes, limit(PAGE_SIZE))));
+  const revisions = docs.flatMap((stored) => storedRevisions(table, stored));
+  if (docs.length < PAGE_SIZE) return { revisions };
+  return { revisions, next: () => readPage(table, query(changes, startAfter(docs.at(-1)))) };
+}
+
+/**
+ * Reads and writes go through Firestore Lite, whose requests fail when there is no connection. The
+ * full SDK would answer from its cache, and hold a write back to land at some later time.
+ */
+export function firestoreRemote(live: LiveFirestore, uid: string, lite: Firestore): SyncRemote {
+  const profile = doc(lite, 'users', uid);
+  const clock = doc(profile, 'sync', 'clock');
   return {
-    async send({ table, id, value, updatedAt }) {
-      const stamps = { updatedAt, syncedAt: serverTimestamp() };
-      try {
-        if (table === 'preferences') await updateDoc(profile, { ...value, ...stamps });
-        else
-          await setDoc(doc(entries, id), {
-            ...(value ?? { deleted: true }),
-            userId: uid,
-            ...stamps,
-          });
-        return 'stored';
-      } catch (error) {
-        if ((error as FirestoreError).code === 'permission-denied') return 'refused';
-        throw error;
-      }
-    },
+    watch: watchChanges(live, uid),
+    send: (batch) => inTime(() => write(profile, batch).catch(asDenial)),
+    read: (batch) => inTime(() => read(profile, batch)),
+    setTimeZone: (timeZone) =>
+      inTime(() => updateDoc(profile, { timeZone, syncedAt: serverTimestamp() })),
 
-    follow(cursor, onPull, onFailure) {
-      const stopProfile = onSnapshot(
-        profile,
-        (stored) => {
-          if (!stored.exists() || stored.metadata.hasPendingWrites) return;
-          const value = preferencesSchema.parse(stored.data());
-          onPull([
-            { table: 'preferences', id: PREFERENCES_ID, value, updatedAt: stored.get('updatedAt') },
-          ]);
-        },
-        onFailure,
+    time: () =>
+      inTime(async () => {
+        await setDoc(clock, { syncedAt: serverTimestamp() });
+        return Math.floor((await getDoc(clock)).get('syncedAt').toMillis());
+      }),
+
+    async changesAfter(table, cursor) {
+      if (table === 'preferences') {
+        return { revisions: storedRevisions(table, await inTime(() => getDoc(profile))) };
+      }
+      const isNew = where('syncedAt', '>', Timestamp.fromMillis(cursor));
+      return readPage(
+        table,
+        query(collection(profile, COLLECTIONS[table]), isNew, orderBy('syncedAt')),
       );
-      const stopEntries = onSnapshot(
-        query(entries, where('syncedAt', '>=', Timestamp.fromMillis(cursor - OVERLAP_MS))),
-        { includeMetadataChanges: true },
-        (result) => {
-          const changed = result
-            .docChanges()
-            .filter(
-              ({ type, doc: stored }) => type !== 'removed' && !stored.metadata.hasPendingWrites,
-            )
-            .map((change) => change.doc);
-          const latest = changed.reduce(
-            (at, stored) => Math.max(at, stored.get('syncedAt').toMillis()),
-            cursor,
-          );
-          onPull(changed.map(entryRevision), result.metadata.fromCache ? undefined : latest);
-        },
-        onFailure,
-      );
-      return () => {
-        stopProfile();
-        stopEntries();
-      };
     },
   };
 }

@@ -1,78 +1,114 @@
-import { debounce } from 'es-toolkit/function';
+import { chunk } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 import { cardCalls } from '@/domain/calls/cardCalls';
 import { titleCalls } from '@/domain/calls/titleCalls';
-import type { ServiceDirectory } from '@/domain/entities/service';
-import type { TitleCard } from '@/domain/entities/title';
-import type { Ports } from '@/domain/Ports';
-import { accountKey } from '@/domain/repositories/DeviceStorage';
+import type { Preferences } from '@/domain/entities/profile';
+import { directorySchema } from '@/domain/entities/service';
+import type { Backend } from '@/domain/repositories/Backend';
 import type { SavedCatalogue } from '@/domain/repositories/SavedCatalogue';
-import { PREFERENCES_ID, type ViewerStore } from '@/domain/repositories/ViewerStore';
+import type { Tables } from '@/domain/repositories/ViewerStore';
+import type { Watchable } from '@/domain/repositories/Watchable';
+import type { AccountStorage } from '../datasources/AccountStorage';
+import { Chore } from '../datasources/Chore';
+import { parseKept } from '../datasources/parseKept';
+import type { Timers } from '../datasources/Timers';
+import { KeptCards } from './KeptCards';
+
+interface CatalogueParts {
+  store: Tables;
+  preferences: Watchable<Pick<Preferences, 'country'>>;
+  backend: Backend;
+  storage: AccountStorage;
+  timers: Timers;
+}
 
 export interface OpenSavedCatalogue extends SavedCatalogue {
+  /** Asks whether the catalogue has changed. */
+  wake: () => Promise<void>;
   close: () => void;
 }
 
-interface Kept {
-  directory?: ServiceDirectory;
-  cardsVersion?: string;
-  cards?: TitleCard[];
-}
+const DIRECTORY_NAME = 'directory';
+/** Few enough that checking a reply does not hold up the screen. */
+const IDS_A_CALL = 2000;
+/** Edits made within this time share one look for missing cards. */
+const GATHER_MS = 30;
 
-export async function openSavedCatalogue(
-  uid: string,
-  store: ViewerStore,
-  { backend, storage, connectivity }: Pick<Ports, 'backend' | 'storage' | 'connectivity'>,
-): Promise<OpenSavedCatalogue> {
-  const key = accountKey(uid, 'catalogue');
-  const kept: Kept = JSON.parse((await storage.getItem(key)) ?? '{}');
-  const directory = createStore(() => kept.directory);
-  const cards = createStore(() => new Map(kept.cards?.map((card) => [card.imdbId, card])));
-  let { cardsVersion } = kept;
-  let checkedCountry: string | undefined;
-
-  function remember(fresh: readonly TitleCard[]): void {
-    const next = new Map(cards.getState());
-    for (const card of fresh) next.set(card.imdbId, card);
-    cards.setState(next, true);
-    void storage.setItem(
-      key,
-      JSON.stringify({ directory: directory.getState(), cardsVersion, cards: [...next.values()] }),
-    );
+export async function openSavedCatalogue(parts: CatalogueParts): Promise<OpenSavedCatalogue> {
+  const { store, preferences, backend, storage, timers } = parts;
+  const sources = [store.entries, store.listItems, store.hiddenTitles];
+  function savedIds(): Set<string> {
+    const ids = new Set<string>();
+    for (const table of sources) for (const { imdbId } of table.getState()) ids.add(imdbId);
+    return ids;
   }
 
-  async function refresh(): Promise<void> {
-    const country = store.preferences.get(PREFERENCES_ID)?.country;
-    if (!country) return;
-    if (country !== checkedCountry)
-      directory.setState(await backend.call(titleCalls.directory, { country }), true);
-    checkedCountry = country;
-    const version = directory.getState()?.version;
-    const imdbIds = store.entries
-      .getState()
-      .map((entry) => entry.imdbId)
-      .filter((imdbId) => version !== cardsVersion || !cards.getState().has(imdbId));
-    const fresh =
-      imdbIds.length > 0 ? await backend.call(cardCalls.cards, { imdbIds, country }) : [];
-    cardsVersion = version;
-    remember(fresh);
+  const kept = new KeptCards(storage, (id) => store.entries.get(id)?.status === 'watched');
+  const [texts] = await Promise.all([storage.readFolder(DIRECTORY_NAME), kept.load(savedIds())]);
+  const directory = createStore(() => parseKept(texts.get(DIRECTORY_NAME), directorySchema));
+  let current: { country: string; version: string } | undefined;
+
+  async function fetchVersion(country: string): Promise<string> {
+    const latest = await backend.call(titleCalls.directory, { country });
+    if (!isEqual(latest, directory.getState())) {
+      directory.setState(latest, true);
+      await storage.write([[DIRECTORY_NAME, JSON.stringify(latest)]]).catch(() => undefined);
+    }
+    return latest.version;
   }
 
-  const refreshSoon = debounce(() => void refresh().catch(() => undefined), 200, {
-    edges: ['leading', 'trailing'],
+  async function fetchCards(imdbIds: string[], country: string, version: string): Promise<void> {
+    const cards = await backend.call(cardCalls.cards, { imdbIds, country });
+    const byId = new Map(cards.map((card) => [card.imdbId, card]));
+    kept.take(imdbIds.map((imdbId) => ({ imdbId, card: byId.get(imdbId) ?? null, version })));
+  }
+
+  const saver = new Chore(timers, () => kept.save());
+  const refresher = new Chore(timers, async () => {
+    const { country } = preferences.getState();
+    const isRecheck = current?.country !== country;
+    if (!current || isRecheck) current = { country, version: await fetchVersion(country) };
+    const { version } = current;
+    const due = [...savedIds()].filter((imdbId) => {
+      const known = kept.get(imdbId);
+      // A card that a screen has just shown will do until the next look at the catalogue.
+      if (known?.version === null) return isRecheck || known.card?.country !== country;
+      return known?.version !== version;
+    });
+    try {
+      for (const some of chunk(due, IDS_A_CALL)) await fetchCards(some, country, version);
+    } finally {
+      await saver.run();
+    }
   });
-  const stops = [store.entries, store.preferences, connectivity].map((source) =>
-    source.subscribe(refreshSoon),
+
+  const stops = [...sources, preferences].map((source) =>
+    source.subscribe(() => refresher.runWithin(GATHER_MS)),
   );
-  refreshSoon();
+  void refresher.run();
 
   return {
     directory,
-    cards,
-    remember,
+    cards: kept.cards,
+    unknownIds: kept.unknownIds,
+    remember(cards) {
+      const missing = cards.filter(({ imdbId }) => !kept.get(imdbId)?.card);
+      kept.take(missing.map((card) => ({ imdbId: card.imdbId, card, version: null })));
+      void saver.run();
+    },
+    async wake() {
+      // Another tab may have saved a title, and its card, while there was no connection.
+      const missing = [...savedIds()].filter((imdbId) => !kept.get(imdbId));
+      if (missing.length > 0) await kept.load(new Set(missing));
+      await kept.noticeEvictions();
+      current = undefined;
+      void refresher.run();
+    },
     close() {
-      refreshSoon.cancel();
       for (const stop of stops) stop();
+      refresher.stop();
+      saver.stop();
     },
   };
 }

@@ -20,7 +20,8 @@ export function followAccount(
 ): () => void {
   const key = accountKey(uid, 'account');
   let account: StoreApi<Account> | undefined;
-  let isOnboarding = false;
+  let needsServer = true;
+  let isUnreachable = false;
   let isOpen = true;
   let markClosed: () => void;
   const closed = new Promise<void>((resolve) => (markClosed = resolve));
@@ -28,16 +29,24 @@ export function followAccount(
   async function take(latest: Account): Promise<void> {
     if (account) return account.setState(latest, true);
     account = createStore(() => latest);
-    const viewer = await openViewer(account, parts, closed);
+    needsServer = false;
+    const viewer = await openViewer(account, parts, { onNeedsServer, closed });
+    needsServer = false;
     if (isOpen) onSession({ phase: 'ready', viewer });
+  }
+
+  function onNeedsServer(): void {
+    needsServer = true;
+    if (isUnreachable) hear('unreachable');
   }
 
   function hear(news: AccountNews): void {
     if (!isOpen) return;
+    isUnreachable = news === 'unreachable';
     if (news === 'unreachable') {
-      if (!account && !isOnboarding) onSession({ phase: 'unreachable' });
+      if (needsServer) onSession({ phase: 'unreachable' });
     } else if (news === 'none' && !account) {
-      isOnboarding = true;
+      needsServer = false;
       onSession({ phase: 'onboarding', displayName: displayName ?? '' });
     } else if (news === 'none' || news.deletionRequestedAt !== undefined) {
       onDeleted();

@@ -1,117 +1,147 @@
-import { createStore } from 'zustand/vanilla';
 import { listItemId } from '@/domain/entities/namedList';
-import { accountKey, type DeviceStorage } from '@/domain/repositories/DeviceStorage';
 import {
   PREFERENCES_ID,
-  type SyncState,
   type TableName,
+  type TableValues,
   type ViewerStore,
 } from '@/domain/repositories/ViewerStore';
+import type { AccountStorage } from '../datasources/AccountStorage';
+import { Chore } from '../datasources/Chore';
 import { keepListening } from '../datasources/keepListening';
-import { LocalTable } from './LocalTable';
-import type { Revision, SyncRemote } from './SyncRemote';
+import type { Timers } from '../datasources/Timers';
+import { LocalTable, QUEUE_FOLDER, SYNC_FOLDER, type TableParts } from './LocalTable';
+import { sendEdits } from './sendEdits';
+import { ServerClock } from './ServerClock';
+import type { SyncRemote } from './SyncRemote';
+import { syncStatus } from './syncStatus';
+import { TablePuller } from './TablePuller';
+import { TableSaver } from './TableSaver';
+
+interface StoreParts {
+  storage: AccountStorage;
+  /** Rejects when there is no connection. */
+  reachServer: () => Promise<SyncRemote>;
+  timers: Timers;
+  newId: () => string;
+}
 
 export interface OpenViewerStore extends ViewerStore {
+  /** Takes up what other tabs have queued, and retries at once whatever had failed. */
+  wake: () => Promise<void>;
+  /** After this, nothing more is written to the device or sent to the server. */
   close: () => void;
 }
 
-const RETRY_MS = 3000;
+const CLOCK_NAME = `${SYNC_FOLDER}clock`;
+/** A long exchange with the server saves its progress this often, and not after every batch. */
+const PROGRESS_SAVE_MS = 3000;
 
-export async function openViewerStore(
-  uid: string,
-  storage: DeviceStorage,
-  connect: () => Promise<SyncRemote>,
-): Promise<OpenViewerStore> {
-  const tables = {
-    entries: new LocalTable('entries', (entry) => entry.imdbId, queue),
-    hiddenTitles: new LocalTable('hiddenTitles', (hidden) => hidden.imdbId, queue),
-    lists: new LocalTable('lists', (list) => list.id, queue),
-    listItems: new LocalTable('listItems', listItemId, queue),
-    subscriptions: new LocalTable('subscriptions', (plan) => plan.id, queue),
-    preferences: new LocalTable('preferences', () => PREFERENCES_ID, queue),
+/** In sending order: a list must arrive before its items, and an import should hold up nothing. */
+function openTables(parts: TableParts): { [Name in TableName]: LocalTable<TableValues[Name]> } {
+  return {
+    preferences: new LocalTable('preferences', () => PREFERENCES_ID, parts),
+    subscriptions: new LocalTable('subscriptions', (plan) => plan.id, parts),
+    lists: new LocalTable('lists', (list) => list.id, parts),
+    listItems: new LocalTable('listItems', (item) => listItemId(item), parts),
+    hiddenTitles: new LocalTable('hiddenTitles', (hidden) => hidden.imdbId, parts),
+    entries: new LocalTable('entries', (entry) => entry.imdbId, parts),
   };
-  const tableOf = ({ table }: Revision): LocalTable<TableName> =>
-    tables[table] as unknown as LocalTable<TableName>;
-  const keyOf = (area: 'confirmed' | 'unsent', { table, id }: Revision): string =>
-    accountKey(uid, `${area}/${table}/${id}`);
-  const unsent = (): Revision[] =>
-    Object.values(tables).flatMap((table): Revision[] => [...table.unsent.values()]);
-  const cursorKey = accountKey(uid, 'cursor');
+}
 
-  const keys = await storage.getAllKeys();
-  for (const area of ['confirmed', 'unsent'] as const) {
-    for (const [, json] of await storage.multiGet(
-      keys.filter((key) => key.startsWith(accountKey(uid, area))),
-    )) {
-      const revision: Revision = JSON.parse(json ?? '');
-      tableOf(revision)[area].set(revision.id, revision);
-    }
-  }
-  const storedCursor = await storage.getItem(cursorKey);
-  const sync = createStore<SyncState>(() => ({
-    waiting: unsent().length,
-    complete: storedCursor !== null,
-  }));
-  let cursor = Number(storedCursor);
-  let storing = Promise.resolve();
-  let sending = false;
-  let closed = false;
+export async function openViewerStore(parts: StoreParts): Promise<OpenViewerStore> {
+  const { storage, timers, newId } = parts;
+  const kept = await storage.readFolder(SYNC_FOLDER);
+  const clock = new ServerClock(timers, kept.get(CLOCK_NAME));
+  const byName = openTables({ kept, clock, newId, onEdit, onChange });
+  kept.clear();
+  const tables = Object.values(byName) as unknown as LocalTable[];
+  const status = syncStatus(tables, isCurrent);
+  const { chore: saver, stored } = new TableSaver(tables, { ...parts, onOutcome: status.update });
+  let isOpen = true;
 
-  function queue(edits: Revision[]): void {
-    sync.setState({ waiting: unsent().length });
-    storing = storage.multiSet(edits.map((edit) => [keyOf('unsent', edit), JSON.stringify(edit)]));
-    void storing.then(sendAll);
+  async function connect(): Promise<SyncRemote> {
+    const remote = await parts.reachServer();
+    if (!isOpen) throw new Error('The store was closed.');
+    return remote;
   }
 
-  async function confirm(revisions: Revision[]): Promise<void> {
-    if (revisions.length === 0) return;
-    for (const revision of revisions) tableOf(revision).confirmed.set(revision.id, revision);
-    for (const table of new Set(revisions.map(tableOf))) table.announce();
-    await storage.multiSet(
-      revisions.map((revision) => [keyOf('confirmed', revision), JSON.stringify(revision)]),
-    );
+  async function checkClock(): Promise<void> {
+    await clock.check((await connect()).time);
+    for (const table of tables) table.correctStamps();
+    await storage.write([[CLOCK_NAME, JSON.stringify(clock.reading)]]).catch(() => undefined);
+    await saver.run();
   }
 
-  async function sendAll(): Promise<void> {
-    if (sending) return;
-    sending = true;
-    try {
-      for (let [edit] = unsent(); edit && !closed; [edit] = unsent()) {
-        if ((await (await connect()).send(edit)) === 'stored') await confirm([edit]);
-        const table = tableOf(edit);
-        if (table.unsent.get(edit.id) !== edit) continue;
-        table.unsent.delete(edit.id);
-        table.announce();
-        await storage.multiRemove([keyOf('unsent', edit)]);
-        sync.setState({ waiting: unsent().length });
-      }
-    } catch {
-      setTimeout(() => void sendAll(), RETRY_MS);
-    }
-    sending = false;
-  }
+  const sender = new Chore(timers, async () => {
+    await saver.whenIdle();
+    if (!clock.isChecked) await checkClock();
+    await sendEdits(tables, { connect, checkClock }).finally(() => saver.run());
+  });
 
-  async function takePull(revisions: Revision[], pulledUntil?: number): Promise<void> {
-    await confirm(revisions);
-    if (pulledUntil === undefined) return;
-    cursor = Math.max(cursor, pulledUntil);
-    await storage.setItem(cursorKey, String(cursor));
-    sync.setState({ complete: true });
-  }
-
-  const stopFollowing = keepListening(async (onFailure) =>
-    (await connect()).follow(cursor, (...pull) => void takePull(...pull), onFailure),
+  /** Pulls wait for sends, so that an import is read back once and not after each batch. */
+  const connectAfterSending = (): Promise<SyncRemote> => sender.whenIdle().then(connect);
+  const pullers = new Map(
+    tables.map((table) => [
+      table.name,
+      new TablePuller(table, {
+        // A new device shows nothing until it has the preferences.
+        connect: table.name === 'preferences' ? connect : connectAfterSending,
+        clock,
+        timers,
+        onProgress: showAndSave,
+      }),
+    ]),
   );
-  void sendAll();
+
+  function isCurrent(): boolean {
+    return [...pullers.values()].every((puller) => puller.isCurrent);
+  }
+
+  function showAndSave(): void {
+    status.update();
+    void saver.run();
+  }
+
+  function onEdit(): void {
+    void saver.run();
+    void sender.run();
+  }
+
+  function onChange(): void {
+    status.update();
+    saver.runWithin(PROGRESS_SAVE_MS);
+  }
+
+  const stopWatching = keepListening(
+    async (onFailure) =>
+      (await connect()).watch((name, changedAt) => pullers.get(name)?.hear(changedAt), onFailure),
+    timers,
+  );
+  void sender.run();
 
   return {
-    ...tables,
-    sync,
-    now: Date.now,
-    stored: () => storing,
+    ...byName,
+    sync: status.sync,
+    refused: status.refused,
+    now: clock.now,
+    stored,
+    discardRefused() {
+      for (const table of tables) table.discardRefused();
+      showAndSave();
+    },
+    async wake() {
+      void sender.run();
+      for (const puller of pullers.values()) puller.catchUp();
+      status.update();
+      const queued = await storage.readFolder(QUEUE_FOLDER);
+      for (const table of tables) table.adopt(queued);
+      void sender.run();
+    },
     close() {
-      closed = true;
-      stopFollowing();
+      isOpen = false;
+      storage.close();
+      stopWatching();
+      for (const worker of [saver, sender, ...pullers.values()]) worker.stop();
     },
   };
 }

@@ -21,6 +21,11 @@ export function listItemId(item: Pick<ListItem, 'watchlistId' | 'imdbId'>): stri
   return `${item.watchlistId}:${item.imdbId}`;
 }
 
+export function splitListItemId(id: string): Pick<ListItem, 'watchlistId' | 'imdbId'> {
+  const colon = id.lastIndexOf(':');
+  return { watchlistId: id.slice(0, colon), imdbId: id.slice(colon + 1) };
+}
+
 export const MAX_LIST_NAME_LENGTH = 40;
 export const FREE_LIST_LIMIT = 3;
 export const FREE_ITEM_LIMIT = 100;

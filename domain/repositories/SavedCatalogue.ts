@@ -7,6 +7,8 @@ export interface SavedCatalogue {
   directory: Watchable<ServiceDirectory | undefined>;
   /** By IMDb id, for every title that is in the library, on a list or hidden. */
   cards: Watchable<ReadonlyMap<string, TitleCard>>;
+  /** Saved titles that the catalogue says it lacks, for which no card is on its way. */
+  unknownIds: Watchable<ReadonlySet<string>>;
   /** Call before saving a title, so that its row paints without a round trip. */
   remember: (cards: readonly TitleCard[]) => void;
 }

@@ -21,6 +21,7 @@ export interface Table<Value> extends Watchable<readonly Value[]> {
   put: (value: Value) => void;
   putMany: (values: readonly Value[]) => void;
   remove: (id: string) => void;
+  removeMany: (ids: readonly string[]) => void;
 }
 
 export type Tables = { [Name in TableName]: Table<TableValues[Name]> };
@@ -33,12 +34,25 @@ export interface SyncState {
   waiting: number;
   /** False until this device has once held everything that the server does. */
   complete: boolean;
+  /** True while the server is being heard, and every change that it has told of is here. */
+  current: boolean;
+  /** The device has no room, so edits last only while the app is open, or until they are sent. */
+  storageFull: boolean;
 }
+
+export const STORAGE_FULL =
+  'This device’s storage is full. Free some space, or keep Houselights open until your changes have synced.';
+
+/** What the viewer entered and the server would not take. Putting a record again retries it. */
+export type RefusedEdits = { [Name in TableName]: readonly TableValues[Name][] };
 
 export interface ViewerStore extends Tables {
   sync: Watchable<SyncState>;
+  refused: Watchable<RefusedEdits>;
+  /** Refused edits stay on the device, through restarts, until this is called. */
+  discardRefused: () => void;
   /** The time, corrected when the device's clock is wrong. */
   now: () => Instant;
-  /** Resolves when every edit so far would survive the app being closed. */
+  /** Resolves when every edit so far would survive the app being closed. Full storage is a Refusal. */
   stored: () => Promise<void>;
 }
