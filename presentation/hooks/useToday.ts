@@ -3,7 +3,7 @@ import type { CalendarDay } from '@/domain/entities/primitives';
 import { localDay } from '@/domain/policies/calendar';
 import { useViewer } from '../di/ViewerContext';
 
-function everyMinute(listener: () => void): () => void {
+export function everyMinute(listener: () => void): () => void {
   const timer = setInterval(listener, 60_000);
   return () => clearInterval(timer);
 }
