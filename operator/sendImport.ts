@@ -1,27 +1,46 @@
-import { gzipSync } from 'node:zlib';
-import { httpsCallable, type Functions } from 'firebase/functions';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { httpsCallable, type Functions, type FunctionsError } from 'firebase/functions';
 import {
   importCalls,
   type ImportKind,
+  type ImportOptions,
   type ImportProgress,
   type ImportReport,
 } from '@/domain/calls/importCalls';
+import { withoutUndefined } from '@/domain/calls/withoutUndefined';
+import { packFile } from './packFile';
 
-const isGzip = (bytes: Buffer): boolean => bytes[0] === 0x1f && bytes[1] === 0x8b;
+interface SendOptions extends ImportOptions {
+  onProgress?: (progress: ImportProgress) => void;
+}
+
+/** The function said no, in words meant for the operator. */
+const REFUSED = /failed-precondition|permission-denied|unauthenticated|invalid-argument/;
 
 export async function sendImport(
   functions: Functions,
   kind: ImportKind,
   file: Buffer,
-  { onProgress }: { onProgress?: (progress: ImportProgress) => void } = {},
+  { onProgress, ...options }: SendOptions = {},
 ): Promise<ImportReport> {
   const { endpoint, action, reply } = importCalls.importFile;
-  const gzipBase64 = (isGzip(file) ? file : gzipSync(file)).toString('base64');
+  const gzipBase64 = packFile(file).toString('base64');
+  const input = withoutUndefined({ ...options, kind, gzipBase64 });
   const callable = httpsCallable<unknown, unknown, ImportProgress>(functions, endpoint);
-  const { stream, data } = await callable.stream({ action, input: { kind, gzipBase64 } });
-  const follow = async (): Promise<void> => {
-    for await (const progress of stream) onProgress?.(progress);
-  };
-  const [report] = await Promise.all([data, follow()]);
-  return reply.parse(report);
+  try {
+    const { stream, data } = await callable.stream({ action, input });
+    const follow = async (): Promise<never> => {
+      for await (const progress of stream) onProgress?.(progress);
+      // When a stream ends with no result, the SDK leaves `data` pending for ever.
+      await nextTurn();
+      throw new Error('the connection closed');
+    };
+    return reply.parse(await Promise.race([data, follow()]));
+  } catch (error) {
+    const { code, message } = error as FunctionsError;
+    if (REFUSED.test(code)) throw error;
+    throw new Error(`The import did not report its end (${message}). It is safe to run it again.`, {
+      cause: error,
+    });
+  }
 }

@@ -6,7 +6,12 @@ import { directorySchema } from '@/domain/entities/service';
 import { titleCardSchema, titleSchema, titleTypeSchema } from '@/domain/entities/title';
 import { defineCalls } from './call';
 
-export const cardPageSchema = z.object({ cards: z.array(titleCardSchema), total: z.number() });
+export const cardPageSchema = z.object({
+  cards: z.array(titleCardSchema),
+  total: z.number(),
+  /** How many of the total are in the chart. They come first. */
+  charted: z.number(),
+});
 export type CardPage = z.infer<typeof cardPageSchema>;
 
 export const CHART_PAGE_SIZE = 43;

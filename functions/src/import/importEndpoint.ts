@@ -1,29 +1,18 @@
-import { gunzipSync } from 'node:zlib';
-import { importCalls, type ImportKind } from '@/domain/calls/importCalls';
+import { importCalls } from '@/domain/calls/importCalls';
 import { operatorsOnly } from '../shared/access';
 import { serve, type Endpoint } from '../shared/serve';
 import type { Server } from '../shared/server';
-import { importAvailability } from './importAvailability';
-import type { Importer } from './importer';
-import { importServices } from './importServices';
-import { importTitles } from './importTitles';
-
-const IMPORTERS: Record<ImportKind, Importer> = {
-  services: importServices,
-  titles: importTitles,
-  availability: importAvailability,
-};
+import { runImport } from './runImport';
 
 export function importEndpoint(server: Server): Endpoint {
   return serve(server, {
     calls: importCalls,
     access: operatorsOnly,
-    options: { memory: '2GiB', timeoutSeconds: 1800 },
+    // The memory is for a file at the stated limits, and is not shared with a second one.
+    options: { memory: '4GiB', concurrency: 1, timeoutSeconds: 1800 },
     handlers: {
-      importFile: ({ kind, gzipBase64 }, _operator, sendProgress) => {
-        const text = new TextDecoder().decode(gunzipSync(Buffer.from(gzipBase64, 'base64')));
-        return IMPORTERS[kind](server, text, sendProgress);
-      },
+      importFile: ({ gzipBase64, ...request }, _operator, onProgress) =>
+        runImport(server, { ...request, gzipped: Buffer.from(gzipBase64, 'base64'), onProgress }),
     },
   });
 }

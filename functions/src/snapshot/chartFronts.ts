@@ -16,12 +16,14 @@ export async function buildChartFronts(db: Firestore, pointer: Pointer): Promise
   const fronts: ChartFronts = { pages: {}, titles: {} };
 
   for (const chart of chartSchema.options) {
-    const ordered = [...new Set([...rankChart(chart, scores, byId), ...titles])];
+    const ranked = rankChart(chart, scores, byId);
+    const ordered = [...new Set([...ranked, ...titles])];
     for (const type of titleTypeSchema.options) {
       const page = ordered.filter((title) => title.type === type).slice(0, CHART_PAGE_SIZE);
       fronts.pages[`${chart}-${type}`] = {
         imdbIds: page.map((title) => title.imdbId),
         total: totals[type] ?? 0,
+        charted: ranked.filter((title) => title.type === type).length,
       };
       for (const title of page) fronts.titles[title.imdbId] = { title, offers: {} };
     }

@@ -1,12 +1,17 @@
-import { isEqual } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
-import { writeAll } from '../shared/writeAll';
+import { isEqual, pick } from 'es-toolkit';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { buildChartFronts } from './chartFronts';
 import { shardRefs, SHARDS, writePart } from './parts';
 import { partsOf, pointerRef, readPointer, type Pointer } from './pointer';
 
+/** Adds a write to a batch or transaction, which fails it once its author may write no more. */
+export type Fence = (commit: {
+  update(ref: DocumentReference, fields: Record<string, number>): unknown;
+}) => void;
+
 /** Longer than any job runs, so a shard this old is not waiting for its pointer. */
 const ABANDONED_AFTER_MS = 2 * 60 * 60 * 1000;
+const BEHIND_THE_FRONTS = ['titles', 'trends', 'offers', 'unfinished'] as const;
 
 async function sweepShards(db: Firestore, inUse: Pointer[]): Promise<void> {
   const parts = inUse.flatMap(partsOf);
@@ -16,23 +21,30 @@ async function sweepShards(db: Firestore, inUse: Pointer[]): Promise<void> {
     .where('writtenAt', '<', Date.now() - ABANDONED_AFTER_MS)
     .select()
     .get();
-  const unused = old.docs.filter((shard) => !kept.has(shard.id));
-  await writeAll(db, unused, (batch, shard) => batch.delete(shard.ref));
+  // The condition spares a shard that another job has just written again.
+  await Promise.allSettled(
+    old.docs
+      .filter((shard) => !kept.has(shard.id))
+      .map((shard) => shard.ref.delete({ lastUpdateTime: shard.updateTime })),
+  );
 }
 
 /** Makes written parts current. An import and the trend job may both be publishing. */
-export async function publish(db: Firestore, changes: Pointer): Promise<void> {
+export async function publish(db: Firestore, changes: Pointer, fence?: Fence): Promise<void> {
   const before = await readPointer(db);
   const after: Pointer = { ...before, ...changes, format: 1 };
   if (isEqual(before, after)) return;
-  after.fronts = await writePart(db, await buildChartFronts(db, after), before.fronts);
+  if (!isEqual(pick(before, BEHIND_THE_FRONTS), pick(after, BEHIND_THE_FRONTS))) {
+    after.fronts = await writePart(db, await buildChartFronts(db, after), before.fronts);
+  }
 
   const published = await db.runTransaction(async (transaction) => {
     const current = (await transaction.get(pointerRef(db))).data() ?? {};
     if (!isEqual(current, before)) return false;
+    fence?.(transaction);
     transaction.set(pointerRef(db), after);
     return true;
   });
   // The parts of `before` stay, because an instance may be halfway through reading them.
-  await (published ? sweepShards(db, [before, after]) : publish(db, changes));
+  await (published ? sweepShards(db, [before, after]) : publish(db, changes, fence));
 }

@@ -32,11 +32,11 @@ export function titleHandlers({ db }: Server): Handlers<typeof titleCalls> {
 
     async chartFront({ chart, type, country }) {
       const fronts = await parts.read('fronts', (await readPointer(db)).fronts);
-      const { imdbIds = [], total = 0 } = fronts?.pages[`${chart}-${type}`] ?? {};
+      const { imdbIds = [], total = 0, charted = 0 } = fronts?.pages[`${chart}-${type}`] ?? {};
       const cards = imdbIds
         .flatMap((imdbId) => fronts?.titles[imdbId] ?? [])
         .map(({ title, offers }) => toCard(title, country, offers[country]));
-      return { cards, total };
+      return { cards, total, charted };
     },
   };
 }

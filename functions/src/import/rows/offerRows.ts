@@ -1,0 +1,126 @@
+import { z } from 'zod/v3';
+import { OFFER_KINDS, type Offer } from '@/domain/entities/offer';
+import type { CalendarDay } from '@/domain/entities/primitives';
+import { dayReader } from '@/domain/files/readDay';
+import { readTable } from '@/domain/files/readTable';
+import { COUNTRIES } from '@/domain/policies/countries';
+import {
+  cellOf,
+  imdbIdCell,
+  judgeRepeat,
+  linkCell,
+  serviceIdCell,
+  type Cell,
+  type Placed,
+} from './cells';
+import { readPrice } from './readPrice';
+import { layoutOf, readRows, type RowsRead, type Steps } from './readRows';
+
+/** What a file says of one country. */
+export interface CountryRows {
+  byTitle: Map<string, Placed<Offer>[]>;
+  /** The services that it names, with how their rows run. */
+  services: Map<string, { lastImdbId: string; isAscending: boolean }>;
+}
+
+export interface OfferRows {
+  read: RowsRead;
+  countries: Map<string, CountryRows>;
+  /** The service of the file's last sound row. */
+  lastServiceId?: string;
+  /** Whether a bad row was about this title, service and country. */
+  hasBadRow: (imdbId: string, serviceId: string, country: string) => boolean;
+}
+
+export interface KnownIds {
+  titleIds: ReadonlySet<string>;
+  serviceIds: ReadonlySet<string>;
+}
+
+const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+
+function readCountry(cell: string): string | undefined {
+  return COUNTRIES.get(cell.toUpperCase().replace(/^UK$/, 'GB'))?.code;
+}
+
+const baseSchema = z.object({
+  imdbId: imdbIdCell,
+  serviceId: serviceIdCell,
+  country: cellOf(readCountry, 'is not a two-letter country code such as US'),
+  kind: cellOf(
+    (cell) => OFFER_KINDS.find((kind) => kind === cell.toLowerCase()),
+    `is not one of ${OFFER_KINDS.join(', ')}`,
+  ),
+  url: linkCell.optional(),
+  price: z.string().optional(),
+  currency: z
+    .string()
+    .toUpperCase()
+    .refine((code) => CURRENCIES.has(code), 'is not a currency code such as USD')
+    .optional(),
+  leavesOn: z.string().optional(),
+});
+
+function leavingDayCell(text: string): Cell<CalendarDay | undefined> {
+  const readDays = dayReader(function* () {
+    for (const { cells } of readTable(text, [layoutOf(baseSchema)]).rows) {
+      if (cells.leavesOn) yield cells.leavesOn;
+    }
+  });
+  return z
+    .string()
+    .transform(readDays)
+    .refine((days) => days.length > 0, 'is not a date such as 2027-01-31')
+    .refine((days) => days.length < 2, 'could be day or month first: write it as 2027-01-31')
+    .transform(([day]) => day);
+}
+
+export const isSameOffer = (a: Offer, b: Offer): boolean =>
+  a.serviceId === b.serviceId && a.kind === b.kind;
+
+export function* readOfferRows(text: string, known: KnownIds): Steps<OfferRows> {
+  const countries = new Map<string, CountryRows>();
+  const badRows = new Set<string>();
+  let lastServiceId: string | undefined;
+
+  const read = yield* readRows(text, {
+    holds: 'offers',
+    schema: baseSchema.extend({
+      imdbId: imdbIdCell.refine((id) => known.titleIds.has(id), 'is not an imported title'),
+      serviceId: serviceIdCell.refine(
+        (id) => known.serviceIds.has(id),
+        'is not an imported service',
+      ),
+      leavesOn: leavingDayCell(text).optional(),
+    }),
+    accept: ({ imdbId, serviceId, country, kind, url, price, currency, leavesOn }, line) => {
+      const value: Offer = { serviceId, kind };
+      if (url) value.url = url;
+      if (price) {
+        const amount = readPrice(price, currency);
+        if (typeof amount === 'string') return { subject: 'price', value: price, cause: amount };
+        Object.assign(value, { price: amount, currency });
+      }
+      if (leavesOn) value.leavesOn = leavesOn;
+
+      const rows: CountryRows = countries.get(country) ?? {
+        byTitle: new Map(),
+        services: new Map(),
+      };
+      countries.set(country, rows);
+      const earlier = rows.byTitle.get(imdbId) ?? [];
+      const first = earlier.find((other) => isSameOffer(other.value, value));
+      if (first) return judgeRepeat(first, value);
+      // Unlike push, concat leaves no spare room in each of a million short arrays.
+      rows.byTitle.set(imdbId, earlier.concat({ value, line }));
+
+      const run = rows.services.get(serviceId);
+      const isAscending = !run || (run.isAscending && run.lastImdbId <= imdbId);
+      rows.services.set(serviceId, { lastImdbId: imdbId, isAscending });
+      lastServiceId = serviceId;
+    },
+    onBadRow: ({ imdbId, serviceId, country = '' }) =>
+      badRows.add([imdbId?.toLowerCase(), serviceId?.toLowerCase(), readCountry(country)].join()),
+  });
+  return { read, countries, lastServiceId, hasBadRow: (...key) => badRows.has(key.join()) };
+}
