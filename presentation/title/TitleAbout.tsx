@@ -61,7 +61,11 @@ export function TitleAbout({ card, title, loading }: Props): ReactNode {
           Original title: {title.originalName}
         </Text>
       ) : null}
-      <BrowseLinks label="Directed by" names={card.directors} paramsOf={(person) => ({ person })} />
+      <BrowseLinks
+        label={card.type === 'series' ? 'Made by' : 'Directed by'}
+        names={card.directors}
+        paramsOf={(person) => ({ person })}
+      />
       <BrowseLinks
         label="Starring"
         names={title?.cast?.slice(0, BILLED_CAST)}

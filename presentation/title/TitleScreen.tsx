@@ -6,6 +6,8 @@ import { Divider } from '../components/Divider';
 import { FadeIn } from '../components/FadeIn';
 import { Column, Row } from '../components/Stacks';
 import { SPACE } from '../constants/metrics';
+import { RecommendButton } from '../friends/RecommendButton';
+import { RecommendedBy } from '../friends/RecommendedBy';
 import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { ProgressStepper } from '../library/ProgressStepper';
 import { StatusControl } from '../library/StatusControl';
@@ -33,7 +35,9 @@ function ShareActions({ card }: { card: TitleCard }): ReactNode {
   return (
     <Row wrap gap="sm">
       <Column style={styles.action}></Column>
-      <Column style={styles.action}></Column>
+      <Column style={styles.action}>
+        <RecommendButton card={card} />
+      </Column>
     </Row>
   );
 }
@@ -61,6 +65,7 @@ function OneColumn({ card, title, worldwide, lookup }: BodyProps): ReactNode {
           <Divider />
           {!starsOffered && <OwnRating card={card} />}
           <ShareActions card={card} />
+          <RecommendedBy imdbId={card.imdbId} />
           <TitleAbout card={card} title={title} loading={lookup === 'pending'} />
           <MoreLikeThis card={card} />
         </>
@@ -88,6 +93,7 @@ function TwoColumns({ card, title, worldwide, lookup }: BodyProps): ReactNode {
             <OwnRating card={card} />
           </Card>
           {painted && <ShareActions card={card} />}
+          {painted && <RecommendedBy imdbId={card.imdbId} />}
         </Column>
       </Row>
       {painted && <MoreLikeThis card={card} />}
