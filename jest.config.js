@@ -38,4 +38,6 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   // A first render compiles much of React Native.
   testTimeout: 180_000,
+  // A started app never shuts down, so its timers would keep Jest waiting.
+  forceExit: true,
 };

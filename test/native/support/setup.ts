@@ -1,3 +1,5 @@
+// Loaded first for its stand-in of expo-linking, which otherwise needs a built app's manifest.
+import 'expo-router/testing-library';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -13,6 +15,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+}));
 
 // Nothing is laid out here, and a list with no size draws no rows. FlashList's own jestSetup mocks
 // the same module, but also swaps the list for an export that this version lacks.
