@@ -9,6 +9,7 @@ import { useViewer } from '../di/ViewerContext';
 import { useRecord } from '../hooks/useWatchable';
 import { countListsHolding } from '../lists/listContents';
 import { countTowardsReview } from './reviewPrompt';
+import { STATUS_LOOKS } from './statusLooks';
 
 export function useEntry(imdbId: string): LibraryEntry | undefined {
   return useRecord(useViewer().store.entries, imdbId);
@@ -16,6 +17,8 @@ export function useEntry(imdbId: string): LibraryEntry | undefined {
 
 interface EntryActions {
   setStatus: (card: TitleCard, status: WatchStatus) => void;
+  /** Sets the status with an Undo, for where the title then leaves the screen. */
+  move: (card: TitleCard, status: WatchStatus) => void;
   rate: (card: TitleCard, stars: number | undefined) => void;
   setProgress: (imdbId: string, progress: Progress) => void;
   /** Clears the status. Named lists keep the title. */
@@ -34,10 +37,18 @@ export function useEntryActions(): EntryActions {
     ports.device.tap();
   }
 
+  function setStatus(card: TitleCard, status: WatchStatus): void {
+    save(withStatus(entries.get(card.imdbId), card, status, store.now()), card);
+    if (status === 'watched') countTowardsReview(ports, card.imdbId).catch(() => undefined);
+  }
+
   return {
-    setStatus(card, status) {
-      save(withStatus(entries.get(card.imdbId), card, status, store.now()), card);
-      if (status === 'watched') countTowardsReview(ports, card.imdbId).catch(() => undefined);
+    setStatus,
+    move(card, status) {
+      const before = entries.get(card.imdbId);
+      setStatus(card, status);
+      const message = `Moved ${card.name} to ${STATUS_LOOKS[status].label}`;
+      if (before) showUndo(message, () => save(before));
     },
     rate: (card, stars) =>
       save(withRating(entries.get(card.imdbId), card, stars, store.now()), card),
@@ -51,7 +62,7 @@ export function useEntryActions(): EntryActions {
       const card = catalogue.cards.getState().get(imdbId);
       entries.remove(imdbId);
       ports.device.tap();
-      const lists = countListsHolding(store, imdbId);
+      const lists = countListsHolding(store.lists.getState(), store.listItems, imdbId);
       const kept = lists > 0 ? `. It stays in ${countOf(lists, 'list')}.` : '';
       showUndo(`Removed ${name}${kept}`, () => save(entry, card));
     },

@@ -1,9 +1,12 @@
 import { listItemId, type ListItem, type NamedList } from '@/domain/entities/namedList';
-import type { ViewerStore } from '@/domain/repositories/ViewerStore';
+import type { Table } from '@/domain/repositories/ViewerStore';
 
-export function countListsHolding({ lists, listItems }: ViewerStore, imdbId: string): number {
-  return lists.getState().filter(({ id }) => listItems.get(listItemId({ watchlistId: id, imdbId })))
-    .length;
+export function countListsHolding(
+  lists: readonly NamedList[],
+  items: Table<ListItem>,
+  imdbId: string,
+): number {
+  return lists.filter(({ id }) => items.get(listItemId({ watchlistId: id, imdbId }))).length;
 }
 
 export function itemsOfList(items: readonly ListItem[], listId: string): ListItem[] {

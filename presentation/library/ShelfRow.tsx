@@ -1,0 +1,103 @@
+import starOutline from 'ionicons/dist/svg/star-outline.svg';
+import star from 'ionicons/dist/svg/star.svg';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { LibraryEntry } from '@/domain/entities/libraryEntry';
+import type { TitleCard } from '@/domain/entities/title';
+import { formatDayAndYear } from '@/domain/policies/calendar';
+import type { ShelfSort } from '@/domain/policies/library/shelf';
+import { countOf, dotted, formatRuntime, titleSummary } from '@/domain/policies/wording';
+import { Chip } from '../components/Chip';
+import { Icon } from '../components/Icon';
+import { Row } from '../components/Stacks';
+import { SPACE } from '../constants/metrics';
+import { TitleRow } from '../titles/TitleRow';
+import type { EntrySheetRequest } from './EntrySheets';
+import { OptionsButton } from './OptionsButton';
+import { SwipeToRemove } from './SwipeToRemove';
+import { useEntryActions } from './useEntryActions';
+import { NO_DETAILS, useSavedCard } from './useSavedCard';
+import { WatchingRow } from './WatchingRow';
+
+/** The target reaches into the gutter, so that its dots line up with the edge of the column. */
+const styles = StyleSheet.create({ options: { marginRight: -SPACE.lg } });
+
+/** A row shows the value that it is sorted by. */
+function factsOf({ status, watchedOn }: LibraryEntry, card: TitleCard, sort: ShelfSort): string {
+  if (sort === 'rating' && card.rating) return dotted(card.year, `Rated ${card.rating.toFixed(1)}`);
+  if (sort === 'runtime' && card.runtimeMin) {
+    const each = card.type === 'series' ? ' an episode' : '';
+    return dotted(card.year, formatRuntime(card.runtimeMin) + each);
+  }
+  if (status === 'watched' && watchedOn) {
+    return dotted(card.year, `Seen ${formatDayAndYear(watchedOn)}`);
+  }
+  return titleSummary(card);
+}
+
+interface RatingProps {
+  titleName: string;
+  stars: number | undefined;
+  onPress: () => void;
+}
+
+function RatingChip({ titleName, stars, onPress }: RatingProps): ReactNode {
+  return (
+    <Chip
+      label={stars ? String(stars) : 'Rate'}
+      aria-label={`Rate ${titleName}${stars ? `, now ${countOf(stars, 'star')}` : ''}`}
+      leading={
+        <Icon glyph={stars ? star : starOutline} size={15} tone={stars ? 'accentMark' : 'muted'} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+interface Props {
+  entry: LibraryEntry;
+  sort: ShelfSort;
+  openSheet: (request: EntrySheetRequest) => void;
+}
+
+export function ShelfRow({ entry, sort, openSheet }: Props): ReactNode {
+  const { imdbId, status, userRating } = entry;
+  const { card, known, open } = useSavedCard(imdbId);
+  const { move, remove } = useEntryActions();
+  const askForRating = (): void => openSheet({ imdbId, sheet: 'rate' });
+
+  function finish(): void {
+    move(card, 'watched');
+    if (!userRating) askForRating();
+  }
+
+  const options = (
+    <OptionsButton
+      titleName={card.name}
+      onPress={() => openSheet({ imdbId, sheet: 'options' })}
+      style={styles.options}
+    />
+  );
+  return (
+    <SwipeToRemove onRemove={() => remove(card)}>
+      {known && status === 'watching' ? (
+        <WatchingRow entry={entry} card={card} onFinish={finish}>
+          {options}
+        </WatchingRow>
+      ) : (
+        <TitleRow
+          card={card}
+          facts={known ? factsOf(entry, card, sort) : NO_DETAILS}
+          onPress={open}
+        >
+          <Row>
+            {known && (status === 'watched' || userRating !== undefined) && (
+              <RatingChip titleName={card.name} stars={userRating} onPress={askForRating} />
+            )}
+            {options}
+          </Row>
+        </TitleRow>
+      )}
+    </SwipeToRemove>
+  );
+}
