@@ -13,6 +13,13 @@ const byUsername = z.object({ username: usernameSchema });
 const byUid = z.object({ uid: uidSchema });
 const done = z.null();
 
+/** One paragraph, so that a note of line breaks cannot fill an Inbox. */
+const noteSchema = z
+  .string()
+  .trim()
+  .max(MAX_NOTE_LENGTH)
+  .transform((note) => note.replace(/\s+/g, ' '));
+
 export const friendCalls = defineCalls('friends', {
   /** Matches a whole username, in any case. */
   find: { request: byUsername, reply: byUsername.nullable() },
@@ -31,7 +38,7 @@ export const friendCalls = defineCalls('friends', {
       sendId: z.string().uuid(),
       imdbId: imdbIdSchema,
       toIds: z.array(uidSchema).min(1).max(MAX_FRIENDS),
-      note: z.string().trim().max(MAX_NOTE_LENGTH).optional(),
+      note: noteSchema.optional(),
     }),
     reply: done,
   },

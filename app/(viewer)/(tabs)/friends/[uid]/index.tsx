@@ -1,0 +1,6 @@
+import { deferred } from '@/presentation/shell/deferred';
+
+export default deferred(
+  async () =>
+    (await import('@/presentation/friends/profile/FriendProfileScreen')).FriendProfileScreen,
+);

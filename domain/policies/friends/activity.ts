@@ -1,0 +1,42 @@
+import type { Friend } from '@/domain/entities/friendship';
+import type { Instant } from '@/domain/entities/primitives';
+import type { ShelfItem } from '@/domain/entities/shelf';
+import { DAY_MS, formatDayAndYear, localDay } from '../calendar';
+
+const SHOWN = { days: 30, events: 60 };
+
+export interface FriendActivity extends ShelfItem {
+  friend: Friend;
+  verb: 'started' | 'is watching' | 'saved';
+}
+
+function watchingVerb({ season, episode }: ShelfItem): FriendActivity['verb'] {
+  return season === 1 && episode === 1 ? 'started' : 'is watching';
+}
+
+/** What friends did lately, newest first. */
+export function activityOf(friends: readonly Friend[], now: Instant): FriendActivity[] {
+  return friends
+    .flatMap((friend): FriendActivity[] => [
+      ...friend.recent.watching.map((item) => ({ ...item, friend, verb: watchingVerb(item) })),
+      ...friend.recent.saved.map((item) => ({ ...item, friend, verb: 'saved' as const })),
+    ])
+    .filter(({ at }) => at > now - SHOWN.days * DAY_MS && at < now + DAY_MS)
+    .sort((a, b) => b.at - a.at)
+    .slice(0, SHOWN.events);
+}
+
+/** "Season 2, episode 4" */
+export function formatPlace({ season, episode }: ShelfItem): string | undefined {
+  return season && episode ? `Season ${season}, episode ${episode}` : undefined;
+}
+
+/** "just now", "2h ago", "3d ago", and after a month the date. */
+export function formatAge(at: Instant, now: Instant): string {
+  const minutes = Math.floor((now - at) / 60_000);
+  const days = Math.floor((now - at) / DAY_MS);
+  if (minutes < 1) return 'just now';
+  if (minutes < 60) return `${minutes}m ago`;
+  if (days < 1) return `${Math.floor(minutes / 60)}h ago`;
+  return days <= SHOWN.days ? `${days}d ago` : formatDayAndYear(localDay(at));
+}
