@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TitleCard } from '@/domain/entities/title';
-import { dotted, titleSummary } from '@/domain/policies/wording';
+import { countOf, dotted, titleSummary } from '@/domain/policies/wording';
 import { Button } from '../components/Button';
 import { FadeIn } from '../components/FadeIn';
 import { Bone, Skeleton } from '../components/Skeleton';
@@ -19,7 +19,7 @@ import { Stars } from './Stars';
 import type { RatingDeck } from './useRatingDeck';
 
 /** What the screen needs for everything but the cover. */
-const AROUND_COVER = 440;
+const AROUND_COVER = 460;
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
@@ -33,13 +33,22 @@ function useCoverWidth(): number {
   return clamp((useWindowDimensions().height - top - bottom - AROUND_COVER) / 1.5, 84, 260);
 }
 
+/** A card leaves the moment it is answered, so this is where the viewer sees what they tapped. */
+function echo(last: RatingDeck['last']): string {
+  if (!last) return 'Seen it? Tap a star.';
+  if (last.answer === 'skip') return `Skipped ${last.card.name}`;
+  if (last.answer === 'watchlist') return `Saved ${last.card.name}`;
+  return `${countOf(last.answer, 'star')} for ${last.card.name}`;
+}
+
 interface Props {
   card: TitleCard;
+  last: RatingDeck['last'];
   onAnswer: RatingDeck['answer'];
 }
 
 /** The stars and buttons stay put from card to card, under the thumb and the keyboard's focus. */
-export function DealtCard({ card, onAnswer }: Props): ReactNode {
+export function DealtCard({ card, last, onAnswer }: Props): ReactNode {
   const coverWidth = useCoverWidth();
   const seen = useEntry(card.imdbId) !== undefined;
   return (
@@ -58,7 +67,10 @@ export function DealtCard({ card, onAnswer }: Props): ReactNode {
           <AvailabilityLine card={card} />
         </Column>
       </Column>
-      <Column gap="md" style={styles.centred}>
+      <Column gap="sm" style={styles.centred}>
+        <Text variant="voice" tone="muted" numberOfLines={1}>
+          {echo(last)}
+        </Text>
         <Stars
           large
           label={`Your rating of ${card.name}`}

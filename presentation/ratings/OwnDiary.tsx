@@ -26,7 +26,7 @@ export function OwnDiary({ card }: { card: TitleCard }): ReactNode {
           {note}
         </Text>
       ) : null}
-      <Row wrap style={{ columnGap: SPACE.xl }}>
+      <Row spread wrap style={{ columnGap: SPACE.sm }}>
         {status === 'watched' && (
           <Button
             kind="link"

@@ -77,7 +77,11 @@ export function RateScreen(): ReactNode {
             )}
           </Row>
         </Column>
-        {card ? <DealtCard card={card} onAnswer={deck.answer} /> : <NoCard {...deck} />}
+        {card ? (
+          <DealtCard card={card} last={deck.last} onAnswer={deck.answer} />
+        ) : (
+          <NoCard {...deck} />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -31,6 +31,7 @@ export interface RatingDeck {
   /** Why there is no card. */
   idle: 'loading' | 'failed' | 'finished';
   rated: number;
+  last: Turn | undefined;
   answer: (answer: Answer) => void;
   undo: (() => void) | undefined;
   retry: () => void;
@@ -86,6 +87,7 @@ export function useRatingDeck(filter: TitleFilter): RatingDeck {
     card: runningLow && deck.length < HAND_SIZE ? undefined : card,
     idle: failed ? 'failed' : finished ? 'finished' : 'loading',
     rated: turns.filter((turn) => typeof turn.answer === 'number').length,
+    last,
     answer,
     undo: last && (() => takeBack(last)),
     retry,

@@ -75,7 +75,8 @@ function NoTaste({ loading }: { loading: boolean }): ReactNode {
 }
 
 export function TasteScreen(): ReactNode {
-  const { store } = useViewer();
+  const { store, catalogue } = useViewer();
+  const unknownIds = useWatchable(catalogue.unknownIds);
   const library = useSavedTitles();
   const complete = useSelected(store.sync, (sync) => sync.complete);
   const wanted = useLocalSearchParams().year;
@@ -90,7 +91,7 @@ export function TasteScreen(): ReactNode {
       <ScrollBody>
         {years.length > 0 && <YearChips years={years} chosen={year} />}
         {taste.titles === 0 ? (
-          <NoTaste loading={!complete || cardless > 0} />
+          <NoTaste loading={!complete || watched.some(({ imdbId }) => !unknownIds.has(imdbId))} />
         ) : (
           <>
             <HoursCard taste={taste} />

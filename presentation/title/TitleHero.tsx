@@ -24,7 +24,8 @@ const useStyles = themedStyles((colours) => ({
     boxShadow: `0 0 0 3px ${colours.bg}`,
   },
   words: { paddingTop: SPACE.md, justifyContent: 'flex-end' },
-  name: { marginBottom: SPACE.xs },
+  // Padding, since clamped text is clipped at its box and would lose its descenders.
+  name: { paddingBottom: SPACE.xs },
 }));
 
 interface FrameProps {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TitleCard } from '@/domain/entities/title';
-import { Card } from '../components/Card';
 import { Divider } from '../components/Divider';
 import { FadeIn } from '../components/FadeIn';
 import { Column, Row } from '../components/Stacks';
@@ -11,6 +10,7 @@ import { RecommendedBy } from '../friends/RecommendedBy';
 import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { ProgressStepper } from '../library/ProgressStepper';
 import { StatusControl } from '../library/StatusControl';
+import { AddToListButton } from '../lists/AddToListButton';
 import { MoreLikeThis } from '../pick/MoreLikeThis';
 import { OwnRating } from '../ratings/OwnRating';
 import { useStarsOffered } from '../ratings/useStarsOffered';
@@ -28,13 +28,15 @@ type BodyProps = TitleModel & { card: TitleCard };
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start', paddingVertical: SPACE.sm },
   side: { width: '38%', minWidth: 328 },
-  action: { flexGrow: 1, flexBasis: 150 },
+  action: { flexGrow: 1, flexBasis: 136 },
 });
 
 function ShareActions({ card }: { card: TitleCard }): ReactNode {
   return (
     <Row wrap gap="sm">
-      <Column style={styles.action}></Column>
+      <Column style={styles.action}>
+        <AddToListButton card={card} />
+      </Column>
       <Column style={styles.action}>
         <RecommendButton card={card} />
       </Column>
@@ -42,7 +44,7 @@ function ShareActions({ card }: { card: TitleCard }): ReactNode {
   );
 }
 
-function OneColumn({ card, title, worldwide, lookup }: BodyProps): ReactNode {
+function OneColumn({ card, title, worldwide, viewedOn, lookup }: BodyProps): ReactNode {
   const starsOffered = useStarsOffered(card.imdbId);
   const painted = useAfterFirstPaint();
   return (
@@ -53,13 +55,11 @@ function OneColumn({ card, title, worldwide, lookup }: BodyProps): ReactNode {
         <ProgressStepper card={card} />
         {starsOffered && (
           <FadeIn>
-            <Card>
-              <OwnRating card={card} />
-            </Card>
+            <OwnRating card={card} framed />
           </FadeIn>
         )}
       </Column>
-      <WhereToWatch card={card} worldwide={worldwide} />
+      <WhereToWatch card={card} worldwide={worldwide} undated={Boolean(viewedOn)} />
       {painted && (
         <>
           <Divider />
@@ -75,23 +75,21 @@ function OneColumn({ card, title, worldwide, lookup }: BodyProps): ReactNode {
 }
 
 /** The title on the left, and what the viewer does with it on the right. */
-function TwoColumns({ card, title, worldwide, lookup }: BodyProps): ReactNode {
+function TwoColumns({ card, title, worldwide, viewedOn, lookup }: BodyProps): ReactNode {
   const painted = useAfterFirstPaint();
   return (
     <>
       <Row gap="xxl" style={styles.columns}>
         <Column fill gap="lg">
           <VerdictCard card={card} />
-          <WhereToWatch card={card} worldwide={worldwide} />
+          <WhereToWatch card={card} worldwide={worldwide} undated={Boolean(viewedOn)} />
           <Divider />
           {painted && <TitleAbout card={card} title={title} loading={lookup === 'pending'} />}
         </Column>
         <Column gap="md" style={styles.side}>
           <StatusControl card={card} />
           <ProgressStepper card={card} />
-          <Card>
-            <OwnRating card={card} />
-          </Card>
+          <OwnRating card={card} framed />
           {painted && <ShareActions card={card} />}
           {painted && <RecommendedBy imdbId={card.imdbId} />}
         </Column>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import offline from 'ionicons/dist/svg/cloud-offline-outline.svg';
 import type { ReactNode } from 'react';
+import { formatDayAndYear } from '@/domain/policies/calendar';
 import { BackHeader } from '../components/BackHeader';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
@@ -15,8 +16,6 @@ import { TornTicket } from '../drawings/TornTicket';
 import { TitleFrame } from './TitleFrame';
 import { TitleHeroBones } from './TitleHero';
 import type { TitleModel } from './useTitle';
-
-type Retry = Pick<TitleModel, 'retry' | 'retrying'>;
 
 export function TitleLoading(): ReactNode {
   return (
@@ -42,7 +41,7 @@ function WithoutTitle({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function TitleUnavailable({ retry, retrying }: Retry): ReactNode {
+export function TitleUnavailable({ retry, retrying }: TitleModel): ReactNode {
   return (
     <WithoutTitle>
       <Notice
@@ -70,12 +69,12 @@ export function TitleUnknown(): ReactNode {
   );
 }
 
-export function SavedCopyNote({ retry, retrying }: Retry): ReactNode {
+export function SavedCopyNote({ retry, retrying, viewedOn }: TitleModel): ReactNode {
   return (
     <Row gap="sm" style={{ marginVertical: -SPACE.sm }}>
       <Icon glyph={offline} size={16} tone="muted" />
       <Text role="status" variant="caption" tone="muted" style={{ flex: 1 }}>
-        Showing details saved on this device.
+        Showing details saved on {viewedOn ? formatDayAndYear(viewedOn) : 'this device'}.
       </Text>
       <Button kind="link" label="Retry" busy={retrying} onPress={retry} />
     </Row>

@@ -20,9 +20,11 @@ interface Props {
   card: TitleCard;
   /** Every country's offers, once the server has answered. */
   worldwide: OffersByCountry | undefined;
+  /** The card may be older than the last import, whose date would then mislead. */
+  undated: boolean;
 }
 
-export function WhereToWatch({ card, worldwide }: Props): ReactNode {
+export function WhereToWatch({ card, worldwide, undated }: Props): ReactNode {
   const { context } = useWatchContext();
   const painted = useAfterFirstPaint();
   const verdict = verdictFor(card, context);
@@ -30,10 +32,10 @@ export function WhereToWatch({ card, worldwide }: Props): ReactNode {
   return (
     <View role="region" aria-label="Where to watch" style={{ marginVertical: -SPACE.xs }}>
       <Row spread gap="sm" style={{ minHeight: HEIGHT.control }}>
-        <Text variant="heading" level={2} maxFontSizeMultiplier={1.3}>
+        <Text variant="heading" level={2} maxFontSizeMultiplier={1.3} style={{ flexShrink: 0 }}>
           Where to watch
         </Text>
-        {painted && <CountryCheck />}
+        {painted && <CountryCheck undated={undated} />}
       </Row>
       <OfferRows offers={offers} />
       <OldInfoNote serviceIds={offers.map((offer) => offer.serviceId)} />

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Refusal } from '@/domain/calls/Refusal';
 import { titleCalls } from '@/domain/calls/titleCalls';
 import type { OffersByCountry } from '@/domain/entities/offer';
-import { imdbIdSchema } from '@/domain/entities/primitives';
+import { imdbIdSchema, type CalendarDay } from '@/domain/entities/primitives';
 import { toCard, type Title, type TitleCard } from '@/domain/entities/title';
 import { usePorts } from '../di/AppPorts';
 import { useViewer } from '../di/ViewerContext';
@@ -21,6 +21,8 @@ export interface TitleModel {
   /** With the plot and cast, which a card lacks. */
   title: Title | undefined;
   worldwide: OffersByCountry | undefined;
+  /** Set when the card dates from an earlier visit, which later imports have not refreshed. */
+  viewedOn: CalendarDay | undefined;
   lookup: 'pending' | 'found' | 'failed' | 'unknown';
   retrying: boolean;
   retry: () => void;
@@ -30,7 +32,7 @@ export function useTitle(imdbId: string): TitleModel {
   const queries = useQueryClient();
   const { storage } = usePorts();
   const { uid, catalogue } = useViewer();
-  const { country } = useWatchContext().context;
+  const { country, today } = useWatchContext().context;
 
   const wellFormed = imdbIdSchema.safeParse(imdbId).success;
   const query = useCall(titleCalls.resolve, { imdbId }, { enabled: wellFormed });
@@ -50,11 +52,11 @@ export function useTitle(imdbId: string): TitleModel {
   useEffect(() => {
     if (!answer) return;
     const card = toCard(answer.title, country, answer.offers[country]);
-    void keepViewed(storage, uid, { ...answer.title, ...card });
+    void keepViewed(storage, uid, { ...answer.title, ...card, viewedOn: today });
     // A saved title's row must not go on giving an answer that this screen has just corrected.
     const row = catalogue.cards.getState().get(card.imdbId);
     if (justAnswered && row && !isEqual(row.offers, card.offers)) catalogue.remember([card]);
-  }, [answer, justAnswered, country, storage, uid, catalogue]);
+  }, [answer, justAnswered, country, today, storage, uid, catalogue]);
 
   function lookup(): TitleModel['lookup'] {
     const refusal = query.error instanceof Refusal ? query.error.reason : undefined;
@@ -65,10 +67,12 @@ export function useTitle(imdbId: string): TitleModel {
 
   const viewedCard = viewed && toCard(viewed, viewed.country, viewed.offers);
   const known = [tapped, saved, viewedCard].filter((card) => card !== undefined);
+  const card = answer
+    ? toCard(answer.title, country, answer.offers[country])
+    : (known.find((other) => other.country === country) ?? known[0]);
   return {
-    card: answer
-      ? toCard(answer.title, country, answer.offers[country])
-      : (known.find((card) => card.country === country) ?? known[0]),
+    card,
+    viewedOn: card === viewedCard ? viewed?.viewedOn : undefined,
     title: answer?.title ?? viewed,
     worldwide: answer?.offers,
     lookup: lookup(),

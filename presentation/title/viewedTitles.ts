@@ -1,11 +1,14 @@
 import { z } from 'zod/v3';
+import { calendarDaySchema } from '@/domain/entities/primitives';
 import { titleCardSchema, titleSchema } from '@/domain/entities/title';
 import { accountKey, type DeviceStorage } from '@/domain/repositories/DeviceStorage';
 import { keep, readKept } from '@/domain/repositories/keptValue';
 
 const KEPT_TITLES = 30;
 
-const viewedTitleSchema = titleCardSchema.merge(titleSchema);
+const viewedTitleSchema = titleCardSchema
+  .merge(titleSchema)
+  .extend({ viewedOn: calendarDaySchema });
 /** A whole title with one country's offers. */
 export type ViewedTitle = z.infer<typeof viewedTitleSchema>;
 

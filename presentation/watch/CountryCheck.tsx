@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { countryName } from '@/domain/policies/countries';
 import { checkedWhen } from '@/domain/policies/coverage';
+import { Row } from '../components/Stacks';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { HEIGHT, SPACE } from '../constants/metrics';
@@ -17,15 +18,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: SPACE.xs,
   },
-  words: { textAlign: 'right' },
+  words: { justifyContent: 'flex-end' },
 });
 
 /** "United States · checked 2 days ago". Tapping it changes the country. */
-export function CountryCheck(): ReactNode {
+export function CountryCheck({ undated }: { undated: boolean }): ReactNode {
   const { country, today } = useWatchContext().context;
   const { checkedOn } = useFreshness()();
   const [asking, setAsking] = useState(false);
-  const checked = checkedOn ? ` · ${checkedWhen(checkedOn, today)}` : '';
+  const checked = checkedOn && !undated ? ` · ${checkedWhen(checkedOn, today)}` : '';
   return (
     <>
       <Tappable
@@ -33,12 +34,14 @@ export function CountryCheck(): ReactNode {
         onPress={() => setAsking(true)}
         style={styles.target}
       >
-        <Text variant="small" tone="faint" style={styles.words}>
+        <Row wrap style={styles.words}>
           <Text variant="smallBold" tone="accentText">
             {countryName(country)}
           </Text>
-          {checked}
-        </Text>
+          <Text variant="small" tone="faint">
+            {checked}
+          </Text>
+        </Row>
       </Tappable>
       {asking && <OwnCountrySheet onClose={() => setAsking(false)} />}
     </>

@@ -8,6 +8,7 @@ import { countOf, dotted } from '@/domain/policies/wording';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Stacks';
 import { Text } from '../components/Text';
+import { SPACE } from '../constants/metrics';
 import { ServiceMark } from './ServiceMark';
 import { useWatchContext } from './WatchContextProvider';
 
@@ -50,7 +51,7 @@ export function StreamsAbroad({ offers }: { offers: OffersByCountry }): ReactNod
     return <Text tone="muted">We know of no other country where it streams.</Text>;
   }
   return (
-    <Column gap="md">
+    <Column gap="md" style={{ paddingBottom: SPACE.xs }}>
       <Text variant="overline" tone="faint" level={3}>
         Streams in other countries
       </Text>
