@@ -2,7 +2,15 @@ const { version } = require('./package.json');
 
 const APP_ID = 'app.houselights';
 const DARK_ROOM = '#13100D';
-const { env } = process;
+const SETTINGS = [
+  'FIREBASE_API_KEY',
+  'FIREBASE_PROJECT_ID',
+  'FIREBASE_APP_ID',
+  'GOOGLE_WEB_CLIENT_ID',
+  'GOOGLE_IOS_CLIENT_ID',
+  'GOOGLE_ANDROID_CLIENT_ID',
+  'SENTRY_DSN',
+];
 
 /** `root` leads from the Expo project being built to this folder. */
 module.exports = ({ root = '.' }) => ({
@@ -36,16 +44,5 @@ module.exports = ({ root = '.' }) => ({
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: {
-    firebase: {
-      apiKey: env.FIREBASE_API_KEY,
-      projectId: env.FIREBASE_PROJECT_ID,
-      appId: env.FIREBASE_APP_ID,
-    },
-    googleClientIds: {
-      web: env.GOOGLE_WEB_CLIENT_ID,
-      ios: env.GOOGLE_IOS_CLIENT_ID,
-      android: env.GOOGLE_ANDROID_CLIENT_ID,
-    },
-  },
+  extra: Object.fromEntries(SETTINGS.map((name) => [name, process.env[name] || undefined])),
 });

@@ -6,7 +6,10 @@ import { startApp } from '@/presentation/shell/startApp';
 import { emulatorPorts, PROJECT_ID } from './emulators';
 import { AccountChooser, chooseAccount } from './standIns/AccountChooser';
 import { emulatorHost } from './standIns/emulatorHost';
+import { localBilling } from './standIns/localBilling';
 import { localNotifier } from './standIns/localNotifier';
+import { placeholderAds } from './standIns/placeholderAds';
+import { StandInPanel } from './standIns/StandInPanel';
 
 const ports = emulatorPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0));
 const firebase = connectFirebase(
@@ -21,5 +24,12 @@ connectFunctionsEmulator(firebase.functions, emulatorHost, ports.functions);
 startApp({
   ...assemblePorts(firebase, localNotifier),
   promptForGoogleToken: chooseAccount,
-  Overlay: AccountChooser,
+  billing: localBilling,
+  adSlot: placeholderAds,
+  Overlay: () => (
+    <>
+      <AccountChooser />
+      <StandInPanel />
+    </>
+  ),
 });

@@ -45,6 +45,6 @@ export function firebaseSessions(parts: SessionParts): Sessions {
       onSession({ phase: 'signedOut' });
       await signInWithCredential(auth, GoogleAuthProvider.credential(googleIdToken));
     },
-    signOut: () => leave(),
+    signOut: leave,
   };
 }

@@ -1,3 +1,4 @@
 import { createFunctions } from '@/functions/src/createFunctions';
+import { checkDevReceipt } from '../standIns/devReceipt';
 
-module.exports = createFunctions();
+module.exports = createFunctions(checkDevReceipt);

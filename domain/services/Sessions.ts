@@ -23,5 +23,5 @@ export interface Sessions {
   current: Watchable<Session>;
   signIn: (googleIdToken: string) => Promise<void>;
   /** Also clears what the account kept on this device, unsent edits included. */
-  signOut: () => Promise<void>;
+  signOut: (notice?: 'beingDeleted') => Promise<void>;
 }

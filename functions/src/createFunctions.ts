@@ -1,8 +1,12 @@
+import { accountEndpoint } from './account/accountEndpoint';
 import { catalogueEndpoint } from './catalogue/catalogueEndpoint';
+import { purgeAccounts } from './deletion/purgeAccounts';
 import { friendsEndpoint } from './friends/friendsEndpoint';
 import { reportsEndpoint } from './friends/reports';
 import { shelfTrigger } from './friends/shelves';
 import { importEndpoint } from './import/importEndpoint';
+import type { ReceiptChecker } from './purchases/redeemReceipt';
+import { reviewPremium } from './purchases/reviewPremium';
 import { leaveReminders } from './reminders/leaveReminders';
 import { remindersEndpoint } from './reminders/remindersEndpoint';
 import { schedule } from './shared/schedule';
@@ -11,11 +15,12 @@ import { signUpEndpoint } from './signUp/signUpEndpoint';
 import { titlesEndpoint } from './titles/titlesEndpoint';
 import { updateTrends } from './trends/updateTrends';
 
-/** Every Cloud Function, under the name that it is deployed with. */
-export function createFunctions(): Record<string, unknown> {
+/** Every Cloud Function, under the name that it is deployed with. Without a checker, every receipt is refused. */
+export function createFunctions(checkReceipt?: ReceiptChecker): Record<string, unknown> {
   const server = connectServer();
   return {
     signUp: signUpEndpoint(server),
+    account: accountEndpoint(server, checkReceipt),
     titles: titlesEndpoint(server),
     catalogue: catalogueEndpoint(server),
     friends: friendsEndpoint(server),
@@ -24,6 +29,8 @@ export function createFunctions(): Record<string, unknown> {
     reports: reportsEndpoint(server),
     shareShelf: shelfTrigger(server),
     leaveReminders: schedule('every 30 minutes', () => leaveReminders(server)),
+    reviewPremium: schedule('every 60 minutes', () => reviewPremium(server, checkReceipt)),
+    purgeAccounts: schedule('every 60 minutes', () => purgeAccounts(server)),
     updateTrends: schedule('every 15 minutes', () => updateTrends(server)),
   };
 }

@@ -13,6 +13,7 @@ import { HEIGHT, RADIUS, SPACE, WIDTH } from '../constants/metrics';
 import { useViewer } from '../di/ViewerContext';
 import { Logo } from '../drawings/Logo';
 import { useWatchable } from '../hooks/useWatchable';
+import { RailSummary } from '../subscriptions/RailSummary';
 import { themedStyles } from '../theme/theme';
 import { SECTIONS, useActiveSection } from './sections';
 import { useSectionBadges } from './useSectionBadges';
@@ -71,6 +72,7 @@ export function SideRail(): ReactNode {
             );
           })}
         </Column>
+        <RailSummary />
         <MenuRow
           aria-label={`Settings, ${displayName}`}
           label={displayName}

@@ -9,7 +9,7 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { RADIUS, SPACE } from '../constants/metrics';
 import { themedStyles } from '../theme/theme';
-import { SECTIONS, useActiveSection, type Section } from './sections';
+import { SECTIONS, type Section } from './sections';
 import { useSectionBadges } from './useSectionBadges';
 
 const useStyles = themedStyles((colours) => ({
@@ -31,12 +31,16 @@ const useStyles = themedStyles((colours) => ({
   activePill: { backgroundColor: colours.accentSoft },
 }));
 
+interface Props {
+  activeSection: Section | undefined;
+  onOpen: (section: Section) => void;
+}
+
 /** A tab opens as it was left. Pressing the open one goes back to its first screen. */
-export function TabBar({ onOpen }: { onOpen: (section: Section) => void }): ReactNode {
+export function TabBar({ activeSection, onOpen }: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const badges = useSectionBadges();
-  const activeSection = useActiveSection();
   return (
     <GlassBar
       role="navigation"

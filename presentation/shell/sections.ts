@@ -10,6 +10,7 @@ import sparkles from 'ionicons/dist/svg/sparkles.svg';
 import walletOutline from 'ionicons/dist/svg/wallet-outline.svg';
 import wallet from 'ionicons/dist/svg/wallet.svg';
 import type { Glyph } from '../components/Icon';
+import type { AdPlacement } from '../premium/AdSlot';
 
 export interface Section {
   /** Its folder or file under app/(viewer)/(tabs). */
@@ -18,11 +19,27 @@ export interface Section {
   label: string;
   icon: Glyph;
   activeIcon: Glyph;
+  /** For the two whose first screen carries a banner. */
+  adPlacement?: AdPlacement;
 }
 
 export const SECTIONS: Section[] = [
-  { route: '(discover)', href: '/', label: 'Discover', icon: compassOutline, activeIcon: compass },
-  { route: 'library', href: '/library', label: 'Library', icon: albumsOutline, activeIcon: albums },
+  {
+    route: '(discover)',
+    href: '/',
+    label: 'Discover',
+    icon: compassOutline,
+    activeIcon: compass,
+    adPlacement: 'discover',
+  },
+  {
+    route: 'library',
+    href: '/library',
+    label: 'Library',
+    icon: albumsOutline,
+    activeIcon: albums,
+    adPlacement: 'library',
+  },
   { route: 'pick', href: '/pick', label: 'Pick', icon: sparklesOutline, activeIcon: sparkles },
   { route: 'friends', href: '/friends', label: 'Friends', icon: peopleOutline, activeIcon: people },
   {

@@ -15,22 +15,22 @@ const subject = (imdbId: string, name: string, ...genres: Genre[]): CoverSubject
 });
 
 /** Artwork only. Nobody is signed in yet, so the catalogue cannot be asked. */
-const WALL = [
+const WALL: CoverSubject[] = [
   subject('tt0068646', 'The Godfather', 'Crime', 'Drama'),
   subject('tt2582802', 'Whiplash', 'Drama', 'Music'),
   subject('tt0468569', 'The Dark Knight', 'Action', 'Crime', 'Drama'),
-  subject('tt15239678', 'Dune: Part Two', 'Adventure', 'Sci-Fi'),
+  { ...subject('tt15239678', 'Dune: Part Two', 'Adventure', 'Sci-Fi'), motif: 'dunes' },
   subject('tt2543164', 'Arrival', 'Drama', 'Sci-Fi'),
-  subject('tt1049413', 'Up', 'Animation', 'Adventure', 'Comedy'),
-  subject('tt8946378', 'Knives Out', 'Comedy', 'Crime', 'Mystery'),
+  { ...subject('tt1049413', 'Up', 'Animation', 'Adventure', 'Comedy'), motif: 'balloons' },
+  { ...subject('tt8946378', 'Knives Out', 'Comedy', 'Crime', 'Mystery'), motif: 'eye' },
   subject('tt4975722', 'Moonlight', 'Drama'),
-  subject('tt0457430', 'Pan’s Labyrinth', 'Drama', 'Fantasy'),
+  { ...subject('tt0457430', 'Pan’s Labyrinth', 'Drama', 'Fantasy'), motif: 'spires' },
   subject('tt0816692', 'Interstellar', 'Adventure', 'Drama', 'Sci-Fi'),
   subject('tt6751668', 'Parasite', 'Drama', 'Thriller'),
   subject('tt0211915', 'Amélie', 'Comedy', 'Romance'),
   subject('tt5052448', 'Get Out', 'Horror', 'Mystery', 'Thriller'),
   subject('tt0113277', 'Heat', 'Action', 'Crime', 'Drama'),
-  subject('tt13238346', 'Past Lives', 'Drama', 'Romance'),
+  { ...subject('tt13238346', 'Past Lives', 'Drama', 'Romance'), motif: 'valentine' },
   subject('tt11280740', 'Severance', 'Drama', 'Mystery', 'Sci-Fi'),
   subject('tt0081505', 'The Shining', 'Drama', 'Horror'),
   subject('tt5687612', 'Fleabag', 'Comedy', 'Drama'),

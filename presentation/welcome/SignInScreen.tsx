@@ -4,10 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { ProblemCard } from '../components/ProblemCard';
 import { Column } from '../components/Stacks';
 import { Text } from '../components/Text';
 import { SPACE } from '../constants/metrics';
 import { Logo } from '../drawings/Logo';
+import { LegalLinks } from '../legal/LegalLinks';
 import { CoverWall } from './CoverWall';
 import { useSignIn } from './useSignIn';
 
@@ -47,13 +49,7 @@ export function SignInScreen({ beingDeleted }: { beingDeleted: boolean }): React
             </Text>
           </Card>
         )}
-        {problem ? (
-          <Card role="alert" look="danger">
-            <Text tone="danger" centred>
-              {problem}
-            </Text>
-          </Card>
-        ) : null}
+        <ProblemCard message={problem} />
         <Button
           kind="inverse"
           icon={google}
@@ -61,6 +57,7 @@ export function SignInScreen({ beingDeleted }: { beingDeleted: boolean }): React
           busy={busy && !beingDeleted}
           onPress={signIn}
         />
+        <LegalLinks lead="By continuing you agree to the" />
       </Column>
     </ScrollView>
   );

@@ -11,7 +11,7 @@ import {
   wantsReminder,
 } from '@/domain/policies/subscriptions/reminders';
 import { nextRenewal } from '@/domain/policies/subscriptions/renewal';
-import { pagesOf } from '../shared/pagesOf';
+import { forEachFound } from '../shared/forEachFound';
 import type { Server } from '../shared/server';
 
 const PLANS_AT_ONCE = 50;
@@ -74,11 +74,9 @@ export async function leaveReminders({ db, now }: Server): Promise<void> {
     db.collectionGroup('subscriptions').where('syncedAt', '>=', since).orderBy('syncedAt'),
     db.collectionGroup('reminderChecks').where('dueAt', '<=', now()).orderBy('dueAt'),
   ]) {
-    for await (const page of pagesOf(query, PLANS_AT_ONCE)) {
-      await Promise.all(
-        page.map(({ ref }) => review(db, ref.parent.parent?.id ?? '', ref.id, now())),
-      );
-    }
+    await forEachFound(query, PLANS_AT_ONCE, ({ ref }) =>
+      review(db, ref.parent.parent?.id ?? '', ref.id, now()),
+    );
   }
   await stateRef.set({ reviewedUntil: state.readTime.toMillis() - OVERLAP_MS });
 }

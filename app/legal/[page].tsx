@@ -1,0 +1,3 @@
+import { deferred } from '@/presentation/shell/deferred';
+
+export default deferred(async () => (await import('@/presentation/legal/LegalScreen')).LegalScreen);

@@ -1,0 +1,30 @@
+import { Children, type ReactNode } from 'react';
+import { Card } from '../components/Card';
+import { Divider } from '../components/Divider';
+import { Column } from '../components/Stacks';
+import { Text } from '../components/Text';
+import { SPACE } from '../constants/metrics';
+
+export function SettingsGroup({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Column gap="sm">
+      <Text variant="overline" tone="faint" level={2} style={{ paddingLeft: SPACE.lg }}>
+        {title}
+      </Text>
+      <Card style={{ paddingVertical: 0 }}>
+        {Children.map(children, (row, index) => (
+          <>
+            {index > 0 && <Divider />}
+            {row}
+          </>
+        ))}
+      </Card>
+    </Column>
+  );
+}
