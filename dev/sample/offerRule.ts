@@ -13,6 +13,7 @@ interface SampleOffer {
   price?: number;
   currency?: string;
   daysLeft?: number;
+  hasJustArrived?: boolean;
 }
 
 const CHANCE = {
@@ -20,6 +21,7 @@ const CHANCE = {
   licensed: 0.82,
   secondLicence: 0.25,
   leaving: 0.06,
+  justArrived: 0.2,
   free: 0.14,
   inStore: 0.7,
   forSale: 0.8,
@@ -99,13 +101,14 @@ function licensedOffers(title: SampleTitle, market: SampleMarket, draw: Draw): S
   if (draw('second licence') < CHANCE.secondLicence) {
     licensees.add(drawOne(candidates, draw('second licensee')));
   }
+  // Drawn for the title and not the market, so that the arrivals rewrite few documents.
+  const isNew = seededDraw(title.imdbId)('just arrived') < CHANCE.justArrived;
   return [...licensees]
     .filter((serviceId) => serviceId !== undefined)
-    .map((serviceId) => ({
-      serviceId,
-      kind: 'subscription',
-      daysLeft: daysLeftOn(serviceId, draw),
-    }));
+    .map((serviceId) => {
+      const daysLeft = daysLeftOn(serviceId, draw);
+      return { serviceId, kind: 'subscription', daysLeft, hasJustArrived: isNew && !daysLeft };
+    });
 }
 
 function daysLeftOn(serviceId: string, draw: Draw): number | undefined {

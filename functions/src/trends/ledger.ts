@@ -1,48 +1,99 @@
-import { FieldValue, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { DAY_MS } from '@/domain/policies/calendar';
+import { countBy, groupBy, mapValues, sumBy, uniq } from 'es-toolkit';
+import {
+  FieldValue,
+  type CollectionReference,
+  type Firestore,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import { dayNumber, MONTH, TREND_SCORES } from './tally';
 
-/** What one viewer has been counted for: whether each title is in their library now. */
-type Ledger = Record<string, boolean>;
+/** Each entry can cost two writes, and they share a transaction. */
+export const ENTRIES_AT_ONCE = 250;
 
-export const dayNumber = (at: number): number => Math.floor(at / DAY_MS);
-export const TREND_WINDOW_DAYS = 30;
+interface Change {
+  imdbId: string;
+  held: boolean;
+  /** Set when it counts as a recent add. */
+  addedOn?: number;
+}
+
+/** A mark for each title that a viewer was ever counted for, saying whether they hold it now. */
+function marksOf(db: Firestore, uid: string): CollectionReference {
+  return db.collection(`users/${uid}/serverState/trends/trendMarks`);
+}
+
+const ownerOf = (entry: QueryDocumentSnapshot): string => entry.ref.parent.parent?.id ?? '';
+
+function recentDayOf(entry: QueryDocumentSnapshot, today: number): number | undefined {
+  const day = Math.min(dayNumber(entry.get('addedAt')), today);
+  return !entry.get('imported') && today - day < MONTH ? day : undefined;
+}
+
+/** One write a title, however many viewers changed it, so that a hit causes no contention. */
+function addToTallies(db: Firestore, transaction: Transaction, changes: Change[]): void {
+  for (const [imdbId, ofTitle] of Object.entries(groupBy(changes, (change) => change.imdbId))) {
+    const days = ofTitle.flatMap((change) => change.addedOn ?? []);
+    const addsByDay = mapValues(countBy(days, String), (adds) => FieldValue.increment(adds));
+    transaction.set(
+      db.collection(TREND_SCORES).doc(imdbId),
+      {
+        imdbId,
+        entries: FieldValue.increment(sumBy(ofTitle, (change) => (change.held ? 1 : -1))),
+        dueOn: 0,
+        ...(days.length > 0 && { addsByDay }),
+      },
+      { merge: true },
+    );
+  }
+}
 
 /**
- * Adds one viewer's changed entries to the titles' tallies. The ledger changes in the same
- * transaction, so an entry seen twice, or removed and added again, counts as one add.
+ * Adds changed entries to their titles' tallies. The marks change in the same transaction, so an
+ * entry seen twice, or removed and added again, counts as one add.
  */
-export async function countEntries(
+export function countEntries(
   db: Firestore,
-  uid: string,
   entries: QueryDocumentSnapshot[],
   today: number,
 ): Promise<void> {
-  const ledgerRef = db.doc(`users/${uid}/serverState/trendLedger`);
-  await db.runTransaction(async (transaction) => {
-    const [profile, stored] = await transaction.getAll(db.doc(`users/${uid}`), ledgerRef);
-    if (!profile?.exists || profile.get('deletionRequestedAt') !== undefined) return;
-
-    const ledger: Ledger = JSON.parse(stored?.get('json') ?? '{}');
-    const uncounted = entries.filter(
-      (entry) => !entry.get('deleted') !== (ledger[entry.id] ?? false),
+  return db.runTransaction(async (transaction) => {
+    const marks = await transaction.getAll(
+      ...entries.map((entry) => marksOf(db, ownerOf(entry)).doc(entry.id)),
     );
-    for (const entry of uncounted) {
-      const held = !entry.get('deleted');
-      const day = Math.min(dayNumber(entry.get('addedAt')), today);
-      const isRecentAdd =
-        held && !(entry.id in ledger) && !entry.get('imported') && today - day < TREND_WINDOW_DAYS;
-      transaction.set(
-        db.doc(`trendScores/${entry.id}`),
-        {
-          imdbId: entry.id,
-          entries: FieldValue.increment(held ? 1 : -1),
-          touched: true,
-          ...(isRecentAdd && { addsByDay: { [day]: FieldValue.increment(1) } }),
-        },
-        { merge: true },
-      );
-      ledger[entry.id] = held;
+    const uncounted = marks.flatMap((mark, at) => {
+      const entry = entries[at];
+      const held = !entry?.get('deleted');
+      return entry && held !== (mark.get('held') ?? false) ? { entry, mark, held } : [];
+    });
+    if (uncounted.length === 0) return;
+
+    const owners = uniq(uncounted.map(({ entry }) => ownerOf(entry)));
+    const profiles = await transaction.getAll(...owners.map((uid) => db.doc(`users/${uid}`)));
+    const live = profiles
+      .filter((profile) => profile.exists && profile.get('deletionRequestedAt') === undefined)
+      .map((profile) => profile.id);
+
+    const changes: Change[] = [];
+    for (const { entry, mark, held } of uncounted) {
+      if (!live.includes(ownerOf(entry))) continue;
+      transaction.set(mark.ref, { held });
+      const addedOn = mark.exists ? undefined : recentDayOf(entry, today);
+      changes.push({ imdbId: entry.id, held, addedOn });
     }
-    if (uncounted.length > 0) transaction.set(ledgerRef, { json: JSON.stringify(ledger) });
+    addToTallies(db, transaction, changes);
   });
+}
+
+/** Takes a deleted viewer's library out of the titles' counts. Safe to run again. */
+export async function uncountLibrary(db: Firestore, uid: string): Promise<void> {
+  const held = marksOf(db, uid).where('held', '==', true).limit(ENTRIES_AT_ONCE);
+  const uncounted = await db.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(held);
+    for (const mark of docs) transaction.delete(mark.ref);
+    const changes = docs.map((mark) => ({ imdbId: mark.id, held: false }));
+    addToTallies(db, transaction, changes);
+    return docs.length;
+  });
+  if (uncounted === ENTRIES_AT_ONCE) await uncountLibrary(db, uid);
 }

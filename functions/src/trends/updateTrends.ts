@@ -1,48 +1,38 @@
-import { chunk, groupBy, pickBy, sum } from 'es-toolkit';
-import { Timestamp, type DocumentData, type Firestore } from 'firebase-admin/firestore';
+import { sortBy } from 'es-toolkit';
+import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { TrendScore } from '@/domain/entities/chart';
 import { TOP_RATED } from '@/domain/policies/charts';
+import { pagesOf } from '../shared/pagesOf';
 import type { Server } from '../shared/server';
 import { writeAll } from '../shared/writeAll';
 import { readPart, writePart } from '../snapshot/parts';
 import { readPointer } from '../snapshot/pointer';
 import { publish } from '../snapshot/publish';
-import { countEntries, dayNumber, TREND_WINDOW_DAYS } from './ledger';
+import { countEntries, ENTRIES_AT_ONCE } from './ledger';
+import { dayNumber, scoreTally, TREND_SCORES, type Tally } from './tally';
 
-const PAGE_SIZE = 400;
-const VIEWERS_AT_ONCE = 10;
 /** A write can become visible a little after its stamp. */
 const OVERLAP_MS = 60_000;
+/** A backlog is left to later runs, so that each ends, and publishes, within its time and memory. */
+const PER_RUN = { countingMs: 300_000, titles: 50_000 };
 
-async function countChangesSince(db: Firestore, since: number, today: number): Promise<void> {
-  let query = db
+async function countChangedEntries({ db, now }: Server, today: number): Promise<void> {
+  const stopAt = now() + PER_RUN.countingMs;
+  const state = await db.doc('jobs/trends').get();
+  const settledUntil = state.readTime.toMillis() - OVERLAP_MS;
+  const changed = db
     .collectionGroup('libraryEntries')
-    .where('syncedAt', '>=', Timestamp.fromMillis(since))
+    .where('syncedAt', '>=', Timestamp.fromMillis(state.get('countedUntil') ?? 0))
     .orderBy('syncedAt')
-    .limit(PAGE_SIZE);
-  for (;;) {
-    const { docs } = await query.get();
-    const byViewer = groupBy(docs, (entry) => entry.ref.path.split('/')[1] ?? '');
-    for (const viewers of chunk(Object.entries(byViewer), VIEWERS_AT_ONCE)) {
-      await Promise.all(viewers.map(([uid, entries]) => countEntries(db, uid, entries, today)));
-    }
-    if (docs.length < PAGE_SIZE) return;
-    query = query.startAfter(docs.at(-1));
+    .select('syncedAt', 'addedAt', 'imported', 'deleted');
+
+  for await (const entries of pagesOf(changed, ENTRIES_AT_ONCE)) {
+    await countEntries(db, entries, today);
+    const reached = entries.at(-1)?.get('syncedAt').toMillis();
+    await state.ref.set({ countedUntil: Math.min(reached, settledUntil) });
+    if (now() > stopAt) return;
   }
-}
-
-function addsWithin(tally: DocumentData, days: number, today: number): Record<string, number> {
-  const addsByDay: Record<string, number> = tally.addsByDay ?? {};
-  return pickBy(addsByDay, (_, day) => today - Number(day) < days) as Record<string, number>;
-}
-
-function scoreOf(tally: DocumentData, today: number): TrendScore {
-  return {
-    imdbId: tally.imdbId,
-    adds7d: sum(Object.values(addsWithin(tally, 7, today))),
-    adds30d: sum(Object.values(addsWithin(tally, TREND_WINDOW_DAYS, today))),
-    entries: tally.entries,
-  };
+  await state.ref.set({ countedUntil: settledUntil });
 }
 
 async function publishScores(db: Firestore, changed: TrendScore[]): Promise<void> {
@@ -52,33 +42,31 @@ async function publishScores(db: Firestore, changed: TrendScore[]): Promise<void
   const charted = [...latest.values()].filter(
     (score) => score.adds30d > 0 || score.entries >= TOP_RATED.minEntries,
   );
-  await publish(db, { trends: await writePart(db, charted, trends) });
+  await publish(db, { trends: await writePart(db, sortBy(charted, ['imdbId']), trends) });
 }
 
-/** Reads the entries changed since the last run and, once a day, the titles added this month. */
-export async function updateTrends({ db, now }: Server): Promise<void> {
-  const today = dayNumber(now());
-  const stateRef = db.doc('jobs/trends');
-  const state = await stateRef.get();
-  await countChangesSince(db, state.get('countedUntil') ?? 0, today);
+async function scoreDueTitles(db: Firestore, today: number): Promise<void> {
+  const tallies = db.collection(TREND_SCORES);
+  const due = await tallies.where('dueOn', '<=', today).limit(PER_RUN.titles).get();
+  if (due.empty) return;
+  const scored = due.docs.map((tally) => scoreTally(tally.data() as Tally, today));
 
-  const scores = db.collection('trendScores');
-  const due = [scores.where('touched', '==', true)];
-  if (state.get('day') !== today) due.push(scores.where('adds30d', '>', 0));
-  const found = (await Promise.all(due.map((query) => query.get()))).flatMap(({ docs }) => docs);
-  const tallies = [...new Map(found.map((tally) => [tally.id, tally.data()])).values()];
-
-  if (tallies.length > 0)
-    await publishScores(
-      db,
-      tallies.map((tally) => scoreOf(tally, today)),
-    );
-  await writeAll(db, tallies, (batch, tally) =>
-    batch.update(scores.doc(tally.imdbId), {
-      ...scoreOf(tally, today),
-      addsByDay: addsWithin(tally, TREND_WINDOW_DAYS, today),
-      touched: false,
+  // Published first: a run that dies here leaves the titles due, and the next repeats the work.
+  const scores = scored.map(({ score }) => score);
+  await publishScores(db, scores);
+  await writeAll(db, scored, (batch, { score, dueOn, expiredDays }) =>
+    batch.update(tallies.doc(score.imdbId), {
+      adds7d: score.adds7d,
+      adds30d: score.adds30d,
+      dueOn: dueOn ?? FieldValue.delete(),
+      ...Object.fromEntries(expiredDays.map((day) => [`addsByDay.${day}`, FieldValue.delete()])),
     }),
   );
-  await stateRef.set({ day: today, countedUntil: state.readTime.toMillis() - OVERLAP_MS });
+}
+
+/** Reads only the entries changed since the last run, and the titles whose score changes today. */
+export async function updateTrends(server: Server): Promise<void> {
+  const today = dayNumber(server.now());
+  await countChangedEntries(server, today);
+  await scoreDueTitles(server.db, today);
 }
