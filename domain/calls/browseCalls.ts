@@ -16,8 +16,12 @@ export const browseCalls = defineCalls(CATALOGUE_ENDPOINT, {
     request: z.object({
       context: watchContextSchema,
       chart: chartSchema.optional(),
+      /** Leaves the chart's own matches out. */
+      afterChart: z.boolean().optional(),
       /** Only what this person directed or acted in. */
       person: z.string().max(MAX_PERSON_LENGTH).optional(),
+      /** Only what Pick for Me counts as a hidden gem. */
+      hiddenGems: z.boolean().optional(),
       filter: titleFilterSchema,
       /** Orders what follows the chart. */
       sort: catalogueSortSchema.default('popularity'),

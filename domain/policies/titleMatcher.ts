@@ -1,5 +1,5 @@
 import type { Offer } from '@/domain/entities/offer';
-import { releaseYear, type TitleFacts } from '@/domain/entities/title';
+import { releaseYear, type TitleCard, type TitleFacts } from '@/domain/entities/title';
 import type { TitleFilter } from '@/domain/entities/titleFilter';
 import { streamsOn, type WatchContext } from './whereToWatch';
 
@@ -41,4 +41,15 @@ export function titleMatcher<T extends TitleFacts>(
   if (filter.hideWatched) tests.push((title) => !isWatched(title.imdbId));
 
   return (title) => tests.every((test) => test(title));
+}
+
+/** A card kept from before a change of country says nothing about offers in this one. */
+export function cardMatcher(
+  filter: TitleFilter,
+  context: WatchContext,
+  isWatched: (imdbId: string) => boolean = () => false,
+): (card: TitleCard) => boolean {
+  const offersOf = (card: TitleCard): Offer[] =>
+    card.country === context.country ? card.offers : [];
+  return titleMatcher(filter, { context, offersOf, isWatched });
 }

@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit/array';
+import { useEffect, useState } from 'react';
 import { browseCalls, type CatalogueSort } from '@/domain/calls/browseCalls';
 import { titleCalls, type CardPage } from '@/domain/calls/titleCalls';
 import type { Chart } from '@/domain/entities/chart';
@@ -7,13 +8,17 @@ import type { TitleCard } from '@/domain/entities/title';
 import type { TitleFilter } from '@/domain/entities/titleFilter';
 import { narrowsBeyondType } from '@/domain/policies/filterParts';
 import { usePorts } from '../di/AppPorts';
+import { useViewer } from '../di/ViewerContext';
+import { useCardMatcher } from '../filters/useCardMatcher';
 import { useWatchedIds } from '../filters/useWatchedIds';
 import { hasFailed } from '../hooks/hasFailed';
+import { useSelected } from '../hooks/useWatchable';
 import { useWatchContext } from '../watch/WatchContextProvider';
 
-export interface BrowseQuery {
+interface BrowseQuery {
   filter: TitleFilter;
   chart?: Chart;
+  afterChart?: boolean;
   person?: string;
   sort?: CatalogueSort;
 }
@@ -22,40 +27,73 @@ export interface BrowsePages {
   /** Undefined until the first page has come. */
   cards: TitleCard[] | undefined;
   total: number | undefined;
+  /** How many of the cards so far are in the chart. They come first. */
+  charted: number;
   hasMore: boolean;
   failed: boolean;
   loadMore: () => void;
   retry: () => void;
 }
 
+interface Cursor {
+  offset: number;
+  /** Later pages leave out what the first did, or their offsets would skip titles. */
+  watchedIds?: string[];
+}
+
+const FIRST_PAGE: Cursor = { offset: 0 };
+
 /** The catalogue's matches for a query, a page at a time. */
-export function useBrowsePages(browse: BrowseQuery): BrowsePages {
+export function useBrowsePages(browse: BrowseQuery, { enabled = true } = {}): BrowsePages {
   const { filter, chart, person, sort = 'popularity' } = browse;
+  const { type, myServices, hideWatched } = filter;
   const { backend } = usePorts();
   const { context } = useWatchContext();
-  const watchedIds = useWatchedIds(filter.hideWatched);
+  const { country, ownedServiceIds } = context;
+  const watchedNow = useWatchedIds(hideWatched);
+  const knowsWatched = useSelected(useViewer().store.sync, (sync) => hideWatched && sync.complete);
+  // A title watched since the first page drops out here, so that the grid keeps its place.
+  const stillPasses = useCardMatcher({ hideWatched });
 
-  function fetchPage(offset: number): Promise<CardPage> {
-    const plain = !person && sort === 'popularity' && !narrowsBeyondType(filter);
-    return offset === 0 && chart && filter.type && plain
-      ? backend.call(titleCalls.chartFront, { chart, type: filter.type, country: context.country })
-      : backend.call(browseCalls.browse, { ...browse, context, watchedIds, offset });
+  async function fetchPage(cursor: Cursor): Promise<CardPage & Cursor> {
+    const place = { offset: cursor.offset, watchedIds: cursor.watchedIds ?? watchedNow };
+    const plain =
+      !person && !browse.afterChart && sort === 'popularity' && !narrowsBeyondType(filter);
+    const page = await (place.offset === 0 && chart && type && plain
+      ? backend.call(titleCalls.chartFront, { chart, type, country })
+      : backend.call(browseCalls.browse, { ...browse, ...place, context }));
+    return { ...page, ...place };
   }
 
   const query = useInfiniteQuery({
-    queryKey: ['browse', browse, context, watchedIds.length],
-    initialPageParam: 0,
+    queryKey: ['browse', browse, country, myServices && ownedServiceIds, knowsWatched],
+    enabled,
+    initialPageParam: FIRST_PAGE,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
-    getNextPageParam: ({ cards, total }, _pages, offset) =>
-      offset + cards.length < total ? offset + cards.length : undefined,
+    getNextPageParam: ({ cards, total, offset, watchedIds }) =>
+      offset + cards.length < total ? { offset: offset + cards.length, watchedIds } : undefined,
   });
-  const cards = query.data?.pages.flatMap((page) => page.cards);
+  const { data, hasNextPage, isFetching, fetchNextPage, refetch } = query;
+  const failed = hasFailed(query);
+  const [front] = data?.pages ?? [];
+  const fetched = uniqBy(data?.pages.flatMap((page) => page.cards) ?? [], (card) => card.imdbId);
+  const cards = fetched.filter(stillPasses);
+
+  // The wish for more outlasts a failure or a refresh, and is granted when that is over.
+  const [wantedAfter, setWantedAfter] = useState<string>();
+  const lastId = fetched.at(-1)?.imdbId;
+  const due = hasNextPage && wantedAfter === lastId && !isFetching && !failed;
+  useEffect(() => {
+    if (due) void fetchNextPage();
+  }, [due, fetchNextPage]);
+
   return {
-    cards: cards && uniqBy(cards, (card) => card.imdbId),
-    total: query.data?.pages[0]?.total,
-    hasMore: query.hasNextPage,
-    failed: hasFailed(query),
-    loadMore: () => void query.fetchNextPage({ cancelRefetch: false }),
-    retry: () => void query.refetch(),
+    cards: front && cards,
+    total: front && front.total - (fetched.length - cards.length),
+    charted: fetched.slice(0, front?.charted).filter(stillPasses).length,
+    hasMore: hasNextPage,
+    failed,
+    loadMore: () => setWantedAfter(lastId),
+    retry: () => void refetch(),
   };
 }

@@ -16,6 +16,7 @@ interface Props<Value> {
   label: string;
   /** Takes the place of the chevron, to keep the chip short. */
   icon?: Glyph;
+  selected?: boolean;
   choices: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
@@ -42,6 +43,7 @@ export function MenuChip<Value>({
   name,
   label,
   icon,
+  selected,
   choices,
   value,
   onChange,
@@ -69,6 +71,7 @@ export function MenuChip<Value>({
         aria-label={`${name}: ${label}`}
         aria-expanded={place !== undefined}
         icon={icon}
+        selected={selected}
         trailingIcon={icon ? undefined : chevron}
         onPress={open}
       />

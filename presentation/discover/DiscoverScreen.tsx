@@ -1,73 +1,73 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { chartSchema } from '@/domain/entities/chart';
-import { titleTypeSchema } from '@/domain/entities/title';
-import { OfflineNotice } from '../components/Notice';
-import { Gutters, Screen } from '../components/Screen';
-import { SearchLink } from '../components/SearchField';
-import { Segmented } from '../components/Segmented';
-import { SideScroller } from '../components/SideScroller';
-import { TextTabs } from '../components/TextTabs';
+import { View } from 'react-native';
+import { CatalogueGrid } from '../browse/CatalogueGrid';
+import { SortChip } from '../browse/SortChip';
+import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { SectionHeading } from '../components/SectionHeading';
 import { SPACE } from '../constants/metrics';
-import { GRID_WIDTH, PosterGrid, PosterGridSkeleton } from '../titles/PosterGrid';
-import { Billboard } from './Billboard';
-import { useChartPages } from './useChartPages';
+import { EmptySeat } from '../drawings/EmptySeat';
+import { NoMatches } from '../filters/NoMatches';
+import { Billboard, BillboardSkeleton } from './Billboard';
+import { CHART_WORDS } from './chartWords';
+import { PinnedBar, ScrollingBar } from './DiscoverBars';
+import { DiscoverOffline } from './DiscoverOffline';
+import { useDiscover, type DiscoverModel } from './useDiscover';
 
-const CHARTS = {
-  trending: { label: 'Trending', caption: 'Trending\nthis week' },
-  popular: { label: 'Popular', caption: 'Popular\nthis month' },
-  topRated: { label: 'Top Rated', caption: 'Top\nrated' },
-};
-const TABS = chartSchema.options.map((value) => ({ value, label: CHARTS[value].label }));
-const TYPES = [
-  { value: 'movie', label: 'Movies' },
-  { value: 'series', label: 'TV' },
-] as const;
+function Feature({ chart, featured, filtered, ranks, pages }: DiscoverModel): ReactNode {
+  if (!featured) return !pages.cards && !pages.failed && <BillboardSkeleton />;
+  const { label, caption } = CHART_WORDS[chart];
+  return (
+    <Billboard
+      card={featured}
+      rank={ranks.get(featured.imdbId)}
+      caption={filtered ? `First match\nin ${label}` : caption}
+    />
+  );
+}
+
+function BeyondTheChart({ filter, featured }: DiscoverModel): ReactNode {
+  const titles = filter.type === 'movie' ? 'movies' : 'shows';
+  return (
+    <View style={{ paddingBottom: SPACE.sm }}>
+      <SectionHeading title={featured ? `More ${titles}` : 'Beyond the chart'}>
+        <SortChip />
+      </SectionHeading>
+    </View>
+  );
+}
+
+function NothingToShow({ filtered, filter, setFilter, pages }: DiscoverModel): ReactNode {
+  if (filtered) {
+    return <NoMatches filter={filter} onClear={() => setFilter({ type: filter.type })} />;
+  }
+  return (
+    <Notice
+      drawing={<EmptySeat />}
+      headline="Nothing is showing yet"
+      detail="Titles will appear here as soon as the catalogue has them."
+    >
+      <Button small kind="secondary" label="Check again" onPress={pages.retry} />
+    </Notice>
+  );
+}
 
 export function DiscoverScreen(): ReactNode {
-  const params = useLocalSearchParams();
-  const chart = chartSchema.catch('trending').parse(params.chart);
-  const type = titleTypeSchema.catch('movie').parse(params.type);
-  const { cards, hasMore, failed, loadMore, retry } = useChartPages(chart, type);
-  const [first, ...rest] = cards ?? [];
-
+  const model = useDiscover();
+  const { chart, filter, pages, ranks, cutOff } = model;
   return (
     <Screen title="Discover">
-      <Gutters maxWidth={GRID_WIDTH} style={{ gap: SPACE.sm, paddingVertical: SPACE.sm }}>
-        <SearchLink label="Search movies and shows" onPress={() => router.push('/search')} />
-        <TextTabs
-          label="Charts"
-          tabs={TABS}
-          value={chart}
-          onChange={(next) => router.setParams({ chart: next })}
-        />
-        <SideScroller>
-          <Segmented
-            compact
-            label="Type"
-            segments={TYPES}
-            value={type}
-            onChange={(next) => router.setParams({ type: next })}
-          />
-        </SideScroller>
-      </Gutters>
-      <PosterGrid
-        key={`${chart}/${type}`}
-        cards={rest}
-        rankAt={(index) => (index < 9 ? index + 2 : undefined)}
-        header={first && <Billboard card={first} caption={CHARTS[chart].caption} />}
-        footer={
-          failed ? (
-            <OfflineNotice
-              headline="You’re offline"
-              detail="Discover needs a connection. Your library still works."
-              onRetry={retry}
-            />
-          ) : (
-            (!cards || hasMore) && <PosterGridSkeleton />
-          )
-        }
-        onEndReached={hasMore ? loadMore : undefined}
+      <CatalogueGrid
+        pages={pages}
+        ranks={ranks}
+        subject={JSON.stringify([chart, filter])}
+        top={<ScrollingBar {...model} />}
+        pinned={!cutOff && <PinnedBar {...model} />}
+        header={<Feature {...model} />}
+        divider={{ after: pages.charted, content: <BeyondTheChart {...model} /> }}
+        whenEmpty={<NothingToShow {...model} />}
+        whenOffline={<DiscoverOffline onRetry={pages.retry} />}
       />
     </Screen>
   );

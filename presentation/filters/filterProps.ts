@@ -6,14 +6,16 @@ export interface FilterProps {
   onChange: (filter: TitleFilter) => void;
 }
 
-/** What the sheet's live count counts: cards on this device, or some or all of the catalogue. */
-export type FilterScope =
-  | 'catalogue'
-  | { cards: readonly TitleCard[] }
-  | { person?: string; exceptIds?: readonly string[] };
+/** What the sheet's live count counts: these cards, or else the catalogue as narrowed here. */
+export interface FilterScope {
+  cards?: readonly TitleCard[];
+  person?: string;
+  hiddenGems?: boolean;
+  exceptIds?: readonly string[];
+}
 
 export interface FilterControlProps extends FilterProps {
-  among: FilterScope;
+  among: FilterScope | 'catalogue';
   /** Fields that the screen has its own control for, or no use for. They get no removable chip. */
   omit?: readonly (keyof TitleFilter)[];
 }

@@ -1,6 +1,6 @@
 import type { TitleCard } from '@/domain/entities/title';
 import type { TitleFilter } from '@/domain/entities/titleFilter';
-import { titleMatcher } from '@/domain/policies/titleMatcher';
+import { cardMatcher } from '@/domain/policies/titleMatcher';
 import { useWatchContext } from '../watch/WatchContextProvider';
 import { useWatchedIds } from './useWatchedIds';
 
@@ -9,10 +9,5 @@ export function useCardMatcher(filter: TitleFilter): (card: TitleCard) => boolea
   const { context } = useWatchContext();
   const watchedIds = useWatchedIds(filter.hideWatched);
   const watched = new Set(watchedIds);
-  return titleMatcher<TitleCard>(filter, {
-    context,
-    // A card kept from before a change of country says nothing about this one.
-    offersOf: (card) => (card.country === context.country ? card.offers : []),
-    isWatched: (imdbId) => watched.has(imdbId),
-  });
+  return cardMatcher(filter, context, (imdbId) => watched.has(imdbId));
 }

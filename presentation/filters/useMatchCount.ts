@@ -14,15 +14,9 @@ import { useWatchedIds } from './useWatchedIds';
 /** A moving slider asks the server nothing until it rests. */
 const REST_MS = 150;
 
-interface Scope {
-  cards?: readonly TitleCard[];
-  person?: string;
-  exceptIds?: readonly string[];
-}
-
 /** Undefined while the server has not answered, or cannot. */
-export function useMatchCount(filter: TitleFilter, among: FilterScope): number | undefined {
-  const { cards, person, exceptIds = [] }: Scope = among === 'catalogue' ? {} : among;
+export function useMatchCount(filter: TitleFilter, scope: FilterScope): number | undefined {
+  const { cards, person, hiddenGems, exceptIds = [] } = scope;
   const { context } = useWatchContext();
   const matches = useCardMatcher(filter);
   const rested = useSettled(filter, REST_MS);
@@ -32,6 +26,7 @@ export function useMatchCount(filter: TitleFilter, among: FilterScope): number |
     {
       context,
       person,
+      hiddenGems,
       filter: { ...rested, hideWatched: true },
       watchedIds: union(watchedIds, exceptIds),
       limit: 0,

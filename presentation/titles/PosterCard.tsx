@@ -25,13 +25,17 @@ const styles = StyleSheet.create({
 const LARGE_TEXT = 1.3;
 const NARROWEST_LETTERED_COVER = 80;
 
+export function needsCaption(card: TitleCard, width: number): boolean {
+  return (
+    width < NARROWEST_LETTERED_COVER ||
+    PixelRatio.getFontScale() > LARGE_TEXT ||
+    !coverShowsWholeName(card)
+  );
+}
+
 export function PosterCard({ card, width, rank }: Props): ReactNode {
   const openTitle = useOpenTitle();
   const { spoken } = useAvailability(card);
-  const captioned =
-    width < NARROWEST_LETTERED_COVER ||
-    PixelRatio.getFontScale() > LARGE_TEXT ||
-    !coverShowsWholeName(card);
   return (
     <Tappable
       role="link"
@@ -41,7 +45,7 @@ export function PosterCard({ card, width, rank }: Props): ReactNode {
       style={[styles.card, { width }]}
     >
       <Cover title={card} width={width} />
-      {captioned && (
+      {needsCaption(card, width) && (
         <Text variant="smallBold" numberOfLines={2}>
           {card.name}
         </Text>

@@ -1,75 +1,121 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { chunk } from 'es-toolkit/array';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { TitleCard } from '@/domain/entities/title';
 import { useScrollPadding } from '../components/Screen';
 import { Bone, Skeleton } from '../components/Skeleton';
 import { Column } from '../components/Stacks';
 import { BREAKPOINT, SPACE } from '../constants/metrics';
 import { useColumn, useLayout } from '../hooks/useLayout';
+import { GridBarsContext, PinningScroller, type GridBars } from './PinningScroller';
 import { PosterCard } from './PosterCard';
 
 export const GRID_WIDTH = BREAKPOINT.widest;
 const WIDE_CELL = 142;
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', paddingBottom: SPACE.lg } });
 
 function useGrid(): { columns: number; gap: number; cardWidth: number } {
   const { isNarrow } = useLayout();
   const { width } = useColumn(GRID_WIDTH);
   const gap = isNarrow ? 11 : SPACE.lg;
   const columns = isNarrow ? 3 : Math.min(8, Math.round((width + gap) / WIDE_CELL));
-  return { columns, gap, cardWidth: Math.floor((width + gap) / columns - gap) };
+  return { columns, gap, cardWidth: (width + gap) / columns - gap };
 }
 
 export function PosterGridSkeleton({ rows = 3 }: { rows?: number }): ReactNode {
   const { columns, gap, cardWidth } = useGrid();
+  const bones = Array.from({ length: columns }, (_, column) => (
+    <Column key={column} gap="sm">
+      <Bone width={cardWidth} height={cardWidth * 1.5} radius={10} />
+      <Bone width={cardWidth * 0.7} height={10} />
+      <Bone width={cardWidth * 0.5} height={10} />
+    </Column>
+  ));
   return (
-    <Skeleton
-      style={{
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        marginHorizontal: -gap / 2,
-        rowGap: SPACE.lg,
-      }}
-    >
-      {Array.from({ length: columns * rows }, (_, index) => (
-        <Column key={index} gap="sm" style={{ width: `${100 / columns}%`, paddingLeft: gap / 2 }}>
-          <Bone width={cardWidth} height={cardWidth * 1.5} radius={10} />
-          <Bone width={cardWidth * 0.7} height={10} />
-          <Bone width={cardWidth * 0.5} height={10} />
-        </Column>
+    <Skeleton>
+      {Array.from({ length: rows }, (_, row) => (
+        <View key={row} style={[styles.row, { gap }]}>
+          {bones}
+        </View>
       ))}
     </Skeleton>
   );
 }
 
-interface Props extends Pick<FlashListProps<TitleCard>, 'onEndReached' | 'onScroll'> {
+interface RowProps {
   cards: readonly TitleCard[];
-  header?: ReactNode;
-  footer?: ReactNode;
-  rankAt?: (index: number) => number | undefined;
+  /** By IMDb id. */
+  ranks?: ReadonlyMap<string, number>;
 }
 
-export function PosterGrid({ cards, header, footer, rankAt, ...list }: Props): ReactNode {
+/** As many of the cards as fit across the screen. */
+export function PosterRow({ cards, ranks }: RowProps): ReactNode {
   const { columns, gap, cardWidth } = useGrid();
-  const { paddingHorizontal, paddingBottom } = useScrollPadding(GRID_WIDTH);
-  const halfGap = { paddingHorizontal: gap / 2 };
-  const cell = { paddingLeft: gap / 2, paddingBottom: SPACE.lg };
   return (
-    <FlashList
-      data={cards}
-      numColumns={columns}
-      keyExtractor={(card) => card.imdbId}
-      renderItem={({ item, index }) => (
-        <View style={cell}>
-          <PosterCard card={item} width={cardWidth} rank={rankAt?.(index)} />
-        </View>
-      )}
-      ListHeaderComponent={<View style={halfGap}>{header}</View>}
-      ListFooterComponent={<View style={halfGap}>{footer}</View>}
-      contentContainerStyle={{ paddingHorizontal: paddingHorizontal - gap / 2, paddingBottom }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={2}
-      {...list}
-    />
+    <View style={[styles.row, { gap }]}>
+      {cards.slice(0, columns).map((card, column) => (
+        // Keyed by column, so that a recycled row updates its cards and mounts none.
+        <PosterCard key={column} card={card} width={cardWidth} rank={ranks?.get(card.imdbId)} />
+      ))}
+    </View>
+  );
+}
+
+type GridRow = TitleCard[] | 'divider';
+
+interface Props
+  extends RowProps, GridBars, Pick<FlashListProps<GridRow>, 'onEndReached' | 'onScroll'> {
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Stands across the grid after this many cards, when more follow. */
+  divider?: { after: number; content: ReactNode };
+  /** The grid goes back to its top when this changes. */
+  subject?: string;
+}
+
+function rowsOf(cards: readonly TitleCard[], columns: number, divideAt = Infinity): GridRow[] {
+  const before = chunk(cards.slice(0, divideAt), columns);
+  const after = chunk(cards.slice(divideAt), columns);
+  return after.length > 0 ? [...before, 'divider', ...after] : before;
+}
+
+export function PosterGrid({
+  cards,
+  ranks,
+  top,
+  pinned,
+  header,
+  footer,
+  divider,
+  subject,
+  ...events
+}: Props): ReactNode {
+  const { columns } = useGrid();
+  const list = useRef<FlashListRef<GridRow>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+
+  function renderRow({ item }: { item: GridRow }): ReactElement {
+    return item === 'divider' ? <>{divider?.content}</> : <PosterRow cards={item} ranks={ranks} />;
+  }
+
+  return (
+    <GridBarsContext value={{ top, pinned }}>
+      <FlashList
+        ref={list}
+        testID="poster-grid"
+        data={rowsOf(cards, columns, divider?.after)}
+        getItemType={(row) => (row === 'divider' ? row : 'cards')}
+        renderItem={renderRow}
+        renderScrollComponent={PinningScroller}
+        ListHeaderComponent={<>{header}</>}
+        ListFooterComponent={<>{footer}</>}
+        contentContainerStyle={useScrollPadding(GRID_WIDTH)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReachedThreshold={2}
+        {...events}
+      />
+    </GridBarsContext>
   );
 }

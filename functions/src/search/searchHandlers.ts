@@ -1,42 +1,25 @@
-import MiniSearch from 'minisearch';
 import type { searchCalls } from '@/domain/calls/searchCalls';
-import { foldName } from '@/domain/policies/foldName';
 import type { LoadCatalogue } from '../catalogue/catalogueLoader';
-import { derived } from '../catalogue/derived';
 import type { Handlers } from '../shared/serve';
-import type { CatalogueTitle } from '../snapshot/pointer';
+import { searchTitles } from './searchTitles';
 
-const MAX_RESULTS = 40;
-
-const indexOf = derived((titles: readonly CatalogueTitle[]) => {
-  const index = new MiniSearch<CatalogueTitle>({
-    idField: 'imdbId',
-    fields: ['name', 'originalName'],
-    tokenize: (text) => foldName(text).split(' '),
-    searchOptions: { prefix: true, fuzzy: 0.2, combineWith: 'AND' },
-  });
-  index.addAll(titles);
-  return index;
-});
+const MAX_RESULTS = 50;
 
 export function searchHandlers(load: LoadCatalogue): Handlers<typeof searchCalls> {
   return {
     async search({ context, query, filter }) {
       const catalogue = await load(context.country);
-      const typed = foldName(query);
-      const rank = (title: CatalogueTitle): number => {
-        const name = foldName(title.name);
-        const closeness = name === typed ? 4 : name.startsWith(typed) ? 2 : 0;
-        return closeness + Math.log10(1 + (title.votes ?? 0));
+      const [imdbId = ''] = /tt\d+/.exec(query.toLowerCase()) ?? [];
+      const identified = catalogue.byId.get(imdbId);
+      const found = identified ? [identified] : searchTitles(catalogue.titles, query);
+      const kept = found.filter(catalogue.matcher(filter, context));
+      return {
+        cards: kept
+          .slice(0, MAX_RESULTS)
+          .map((title) => ({ ...catalogue.cardOf(title), originalName: title.originalName })),
+        total: kept.length,
+        filteredOut: found.length - kept.length,
       };
-      return indexOf(catalogue.titles)
-        .search(query)
-        .flatMap(({ id }) => catalogue.byId.get(id) ?? [])
-        .filter(catalogue.matcher(filter, context))
-        .map((title) => ({ title, rank: rank(title) }))
-        .sort((a, b) => b.rank - a.rank)
-        .slice(0, MAX_RESULTS)
-        .map(({ title }) => catalogue.cardOf(title));
     },
   };
 }

@@ -54,7 +54,7 @@ export function FilterSheet({
   onClose,
 }: FilterControlProps & { onClose: () => void }): ReactNode {
   const [draft, setDraft] = useState(filter);
-  const count = useMatchCount(draft, among);
+  const count = useMatchCount(draft, among === 'catalogue' ? {} : among);
   const editing = { filter: draft, onChange: setDraft };
   const setsType = !omit.includes('type');
 
