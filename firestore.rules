@@ -63,6 +63,15 @@ service cloud.firestore {
       return values.join(' ').matches('(tt[0-9]{7,10}( |$))*');
     }
 
+    function isRecordId(value) {
+      return value.matches('[A-Za-z0-9_-]{1,64}');
+    }
+
+    function isName(value) {
+      return value.trim().size() >= 1
+        && value.size() <= 40;
+    }
+
     function isCount(value) {
       return value is int
         && value >= 1;
@@ -81,15 +90,21 @@ service cloud.firestore {
         && data.get('note', '') is string
         && data.get('note', '').size() <= 500
         && data.get('imported', false) is bool
-        && data.get('importedScore', 0) is number;
+        && data.get('importedScore', 0) >= 0
+        && data.get('importedScore', 0) <= 10;
+    }
+
+    function genres() {
+      return ['Action', 'Adventure', 'Animation', 'Biography', 'Comedy', 'Crime', 'Documentary', 'Drama', 'Family', 'Fantasy', 'Film-Noir', 'Game Show', 'History', 'Horror', 'Music', 'Musical', 'Mystery', 'News', 'Reality', 'Romance', 'Sci-Fi', 'Short', 'Sport', 'Talk Show', 'Thriller', 'War', 'Western'];
     }
 
     function arePreferences(data) {
       return data.diff(resource.data).affectedKeys().hasOnly(['favouriteGenres', 'ownedServiceIds', 'country', 'countryChosen', 'timeZone', 'notifyRenewals', 'notifyRecommendations', 'updatedAt', 'syncedAt'])
-        && data.favouriteGenres is list
+        && data.favouriteGenres.hasOnly(genres())
+        && data.favouriteGenres.toSet().size() == data.favouriteGenres.size()
         && data.favouriteGenres.size() >= 3
         && data.favouriteGenres.size() <= 10
-        && data.ownedServiceIds is list
+        && data.ownedServiceIds.join(' ').matches('([a-z0-9][a-z0-9_-]{0,39}( |$))*')
         && data.ownedServiceIds.size() <= 100
         && data.country.matches('[A-Z]{2}')
         && data.countryChosen is bool
@@ -108,9 +123,10 @@ service cloud.firestore {
     function isSubscription(data, id) {
       return holdsOnly(data, ['id', 'serviceId', 'customName', 'price', 'currency', 'cycle', 'startDate', 'nextRenewal', 'status', 'remind'])
         && data.id == id
+        && isRecordId(id)
         && data.keys().hasAny(['serviceId', 'customName'])
         && data.get('serviceId', 'a').matches('[a-z0-9][a-z0-9_-]{0,39}')
-        && data.get('customName', 'a').trim().matches('.{1,40}')
+        && isName(data.get('customName', 'a'))
         && data.price is int
         && data.price >= 0
         && data.price <= highestPrice(data.currency)
@@ -137,8 +153,8 @@ service cloud.firestore {
     function isList(data, id) {
       return holdsOnly(data, ['id', 'name', 'createdAt', 'deleted', 'items', 'removed'])
         && data.id == id
-        && (data.deleted || data.name.trim().size() >= 1)
-        && (data.deleted || data.name.size() <= 40)
+        && isRecordId(id)
+        && (data.deleted || isName(data.name))
         && (data.deleted || data.createdAt is int)
         && areImdbIds(data.items.keys())
         && areImdbIds(data.removed.keys());

@@ -38,13 +38,11 @@ export function RenewalTimeline({ plans }: { plans: Subscription[] }): ReactNode
   const styles = useStyles();
   const { today } = useWatchContext().context;
   const serviceOf = usePlanService();
-  const stops = plans
-    .slice(0, STOPS)
-    .map((plan) => ({
-      id: plan.id,
-      service: serviceOf(plan),
-      day: renewalLabel(plan.nextRenewal, today),
-    }));
+  const stops = plans.slice(0, STOPS).map((plan) => ({
+    id: plan.id,
+    service: serviceOf(plan),
+    day: renewalLabel(plan.nextRenewal, today),
+  }));
   return (
     <Column gap="sm">
       <Text variant="overline" tone="faint">

@@ -30,12 +30,13 @@ function ratedTitles(catalogue: CatalogueView, idsByStars: string[][]): RatedTit
   return rated;
 }
 
-/** A title's appeal is its pull on everyone, times this viewer's leanings and services. */
+/** A title's appeal is its buzz and renown, times this viewer's leanings and services. */
 export function findCandidates(catalogue: CatalogueView, request: Request): Reply {
   const { context, favouriteGenres } = request;
   const rated = ratedTitles(catalogue, request.idsByStars);
   const likedGenres = likedGenresOf(favouriteGenres, rated);
-  const byGenres = genreLeaning({ favouriteGenres, likedGenres, rated });
+  const { standings, mixes } = standingsOf(catalogue);
+  const byMix = mixes.map(genreLeaning({ favouriteGenres, likedGenres, rated }));
   const byAge = ageLeaning(rated, catalogue.titles, parseInt(context.today, 10));
 
   const excluded = new Set(request.excludedIds.concat(...request.idsByStars));
@@ -47,8 +48,10 @@ export function findCandidates(catalogue: CatalogueView, request: Request): Repl
 
   const admits = admitting(request.filter);
   const leaders = new Leaders<CatalogueTitle>(CANDIDATES_A_CALL + 1);
-  for (const { title, genres, year, pull } of standingsOf(catalogue)) {
-    const appeal = pull * byGenres(genres) * byAge(year);
+  for (const { title, mix, year, buzz, renown } of standings) {
+    const taste = byMix[mix] ?? 1;
+    // People try this week's hit outside their taste, and seldom an old title: there it counts twice.
+    const appeal = (buzz + renown * taste) * taste * byAge(year);
     if (appeal * INCLUDED <= leaders.bar || !admits(title)) continue;
     const included = catalogue.offersOf(title).some((offer) => isIncluded(offer, context));
     leaders.offer(title, included ? appeal * INCLUDED : appeal);

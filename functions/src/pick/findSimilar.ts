@@ -1,5 +1,4 @@
-import { memoize, partition } from 'es-toolkit';
-import type { Genre } from '@/domain/entities/genre';
+import { partition } from 'es-toolkit';
 import { releaseYear, type TitleCard } from '@/domain/entities/title';
 import { genreLikeness, sharePerson } from '@/domain/policies/pick/likeness';
 import { isIncluded, type WatchContext } from '@/domain/policies/whereToWatch';
@@ -13,8 +12,10 @@ const SHOWN = 12;
 const CONSIDERED = 18;
 /** What a shared director or actor adds to a likeness of genres that runs from 0 to 1. */
 const SHARED = { director: 0.5, actor: 0.25 };
-const OTHER_TYPE = 0.1;
-const YEARS_TO_HALVE = 20;
+/** A title half as alike must be a thousand times as renowned. */
+const STRICTNESS = 10;
+const OTHER_TYPE = 0.01;
+const YEARS_TO_HALVE = 10;
 
 export function findSimilar(
   catalogue: CatalogueView,
@@ -24,23 +25,21 @@ export function findSimilar(
   const subject = catalogue.byId.get(imdbId);
   if (!subject) return [];
   const subjectYear = releaseYear(subject);
-  const byGenres = memoize((genres: readonly Genre[]) => genreLikeness(subject.genres, genres));
+  const { standings, mixes } = standingsOf(catalogue);
+  const byMix = mixes.map((genres) => genreLikeness(subject.genres, genres));
+  const atMost = byMix.map((alike) => (alike + SHARED.director + SHARED.actor) ** STRICTNESS);
 
   const leaders = new Leaders<CatalogueTitle>(CONSIDERED);
-  for (const { title, genres, year, repute } of standingsOf(catalogue)) {
-    const alike = byGenres(genres);
-    // The root and the fourth power make likeness count for far more than fame.
-    const fame = Math.sqrt(repute);
-    const atMost = fame * (alike + SHARED.director + SHARED.actor) ** 4;
-    if (atMost <= leaders.bar || title === subject) continue;
+  for (const { title, mix, year, renown } of standings) {
+    if (renown * (atMost[mix] ?? 0) <= leaders.bar || title === subject) continue;
     const likeness =
-      alike +
+      (byMix[mix] ?? 0) +
       (sharePerson(subject.directors, title.directors) ? SHARED.director : 0) +
       (sharePerson(subject.cast, title.cast) ? SHARED.actor : 0);
     const yearsApart = year && subjectYear ? Math.abs(year - subjectYear) : YEARS_TO_HALVE;
     const nearness =
       0.5 ** (yearsApart / YEARS_TO_HALVE) * (title.type === subject.type ? 1 : OTHER_TYPE);
-    leaders.offer(title, fame * likeness ** 4 * nearness);
+    leaders.offer(title, renown * likeness ** STRICTNESS * nearness);
   }
 
   const cards = leaders.items.map(catalogue.cardOf);

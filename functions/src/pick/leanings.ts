@@ -1,5 +1,5 @@
-import { countBy, memoize, sum } from 'es-toolkit';
-import type { Genre } from '@/domain/entities/genre';
+import { countBy, range, sumBy } from 'es-toolkit';
+import { GENRES, type Genre } from '@/domain/entities/genre';
 import { releaseYear } from '@/domain/entities/title';
 import { isLiked, type RatedTitle } from '@/domain/policies/pick/pickScore';
 import { derived } from '../catalogue/derived';
@@ -8,7 +8,7 @@ import type { CatalogueTitle } from '../snapshot/pointer';
 const MIDDLE_STARS = 3;
 /** A genre starts with this many middling ratings, so that one rating does not decide it. */
 const ASSUMED_RATINGS = 3;
-const OUTSIDE_LIKED_GENRES = 0.1;
+const OUTSIDE_LIKED_GENRES = 0.25;
 
 interface Taste {
   favouriteGenres: readonly Genre[];
@@ -17,29 +17,32 @@ interface Taste {
 }
 
 /** How many stars above or below the middle the viewer gives each genre. */
-function opinionsOf(rated: readonly RatedTitle[]): (genre: Genre) => number {
-  const tallyOf = memoize((_genre: Genre) => ({ surplus: 0, count: ASSUMED_RATINGS }));
+function opinionsOf(rated: readonly RatedTitle[]): Map<Genre, number> {
+  const tallies = new Map(GENRES.map((genre) => [genre, { surplus: 0, count: ASSUMED_RATINGS }]));
   for (const { title, stars } of rated) {
     for (const genre of title.genres) {
-      const tally = tallyOf(genre);
+      const tally = tallies.get(genre);
+      if (!tally) continue;
       tally.surplus += stars - MIDDLE_STARS;
       tally.count += 1;
     }
   }
-  return (genre) => tallyOf(genre).surplus / tallyOf(genre).count;
+  return new Map([...tallies].map(([genre, { surplus, count }]) => [genre, surplus / count]));
 }
 
 /** Grows with the share of a title's genres that are favourites, and doubles with each star. */
 export function genreLeaning(taste: Taste): (genres: readonly Genre[]) => number {
-  const opinionOf = opinionsOf(taste.rated);
-  return memoize((genres: readonly Genre[]) => {
+  const opinions = opinionsOf(taste.rated);
+  return (genres) => {
     const favourites = genres.filter((genre) => taste.favouriteGenres.includes(genre)).length;
     const liked = genres.some((genre) => taste.likedGenres.includes(genre));
     const count = Math.max(1, genres.length);
-    const opinion = sum(genres.map(opinionOf)) / count;
+    const opinion = sumBy(genres, (genre) => opinions.get(genre) ?? 0) / count;
     return ((1 + favourites) / (1 + count)) * 2 ** opinion * (liked ? 1 : OUTSIDE_LIKED_GENRES);
-  });
+  };
 }
+
+const binaryDigits = (whole: number): number => 32 - Math.clz32(whole);
 
 const votesByYear = derived((titles: readonly CatalogueTitle[]) => {
   const votes = new Map<number | undefined, number>();
@@ -59,17 +62,16 @@ export function ageLeaning(
   titles: readonly CatalogueTitle[],
   thisYear: number,
 ): (year: number | undefined) => number {
-  const bandOf = memoize((year: number | undefined) =>
-    year === undefined ? -1 : Math.floor(Math.log2(1 + Math.max(0, thisYear - year))),
-  );
+  const bandOf = (year: number | undefined): number =>
+    year === undefined ? 0 : binaryDigits(1 + Math.max(0, thisYear - year));
   const liked = rated.filter(isLiked);
   const likedByBand = countBy(liked, ({ title }) => bandOf(releaseYear(title)));
   const crowd = votesByYear(titles);
-  const allVotes = sum(crowd.map(([, votes]) => votes));
+  const allVotes = sumBy(crowd, ([, votes]) => votes);
 
-  const leaningTo = memoize((band: number) => {
-    const votes = sum(crowd.map(([year, cast]) => (bandOf(year) === band ? cast : 0)));
+  const byBand = range(bandOf(0) + 1).map((band) => {
+    const votes = sumBy(crowd, ([year, cast]) => (bandOf(year) === band ? cast : 0));
     return ((likedByBand[band] ?? 0) + 1) / ((liked.length * votes) / allVotes + 1);
   });
-  return memoize((year: number | undefined) => leaningTo(bandOf(year)));
+  return (year) => byBand[bandOf(year)] ?? 1;
 }

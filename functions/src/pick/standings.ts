@@ -7,43 +7,51 @@ import { derived } from '../catalogue/derived';
 import type { CatalogueTitle } from '../snapshot/pointer';
 
 /** What can be said of a title before any viewer asks. */
-export interface Standing {
+interface Standing {
   title: CatalogueTitle;
-  /** One array for all titles with these genres, so that each mix is judged once. */
-  genres: readonly Genre[];
+  /** Its genres' place in `mixes`. */
+  mix: number;
   year: number | undefined;
-  /** Renown and rating. */
-  repute: number;
-  /** Renown and rating, with this week's trend. */
-  pull: number;
+  /** This week's adds, doubled for each point of rating. */
+  buzz: number;
+  /** Its votes, on the same scale. */
+  renown: number;
 }
 
-/** The best-known title counts as a tenth of the week's hit, and thin trends count for little. */
-const RENOWN_IN_ADDS = { shareOfHit: 0.1, atLeast: 20 };
+interface Standings {
+  /** Best known first. */
+  standings: Standing[];
+  /** Every combination of genres that occurs, so that a call judges each once. */
+  mixes: Genre[][];
+}
+
+/**
+ * How many adds the best-known title counts as. The share keeps the balance for any size of
+ * audience, and the floor keeps a handful of adds from passing for a trend.
+ */
+const TOP_RENOWN = { shareOfMostAdded: 0.05, atLeast: 20 };
 const UNRATED = 5;
 
-function standingsFor(
-  titles: readonly CatalogueTitle[],
-  trends: readonly TrendScore[],
-): Standing[] {
+function standingsFor(titles: readonly CatalogueTitle[], trends: readonly TrendScore[]): Standings {
   const adds = new Map(trends.map((trend) => [trend.imdbId, trend.adds7d]));
   const mostAdds = trends.reduce((most, trend) => Math.max(most, trend.adds7d), 0);
-  const topRenown = Math.max(RENOWN_IN_ADDS.atLeast, mostAdds * RENOWN_IN_ADDS.shareOfHit);
+  const topRenown = Math.max(TOP_RENOWN.atLeast, TOP_RENOWN.shareOfMostAdded * mostAdds);
   const mostVotes = titles[0]?.votes ?? 0;
-  const shared = memoize((genres: Genre[]) => genres, { getCacheKey: (genres) => genres.join() });
+  const mixes: Genre[][] = [];
+  const mixOf = memoize((genres: Genre[]) => mixes.push(genres) - 1, { getCacheKey: String });
 
-  return titles.map((title) => {
-    // Votes span a million to one. The root leaves room for taste to outweigh fame.
-    const renown = topRenown * Math.sqrt(((title.votes ?? 0) + 1) / (mostVotes + 1));
+  const standings = titles.map((title) => {
     const quality = 2 ** (title.rating ?? UNRATED);
+    const fame = ((title.votes ?? 0) + 1) / (mostVotes + 1);
     return {
       title,
-      genres: shared(title.genres),
+      mix: mixOf(title.genres),
       year: releaseYear(title),
-      repute: renown * quality,
-      pull: (renown + (adds.get(title.imdbId) ?? 0)) * quality,
+      buzz: quality * (adds.get(title.imdbId) ?? 0),
+      renown: quality * fame * topRenown,
     };
   });
+  return { standings, mixes };
 }
 
 const remembered = derived((titles: readonly CatalogueTitle[]) =>
@@ -51,7 +59,7 @@ const remembered = derived((titles: readonly CatalogueTitle[]) =>
 );
 const NO_TRENDS: TrendScore[] = [];
 
-/** Best known first. Worked out once for each snapshot. */
-export function standingsOf({ titles, trends }: CatalogueView): Standing[] {
+/** Worked out once for each snapshot. */
+export function standingsOf({ titles, trends }: CatalogueView): Standings {
   return remembered(titles)(trends.length > 0 ? trends : NO_TRENDS);
 }
