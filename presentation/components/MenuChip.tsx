@@ -71,7 +71,7 @@ export function MenuChip<Value>({
         aria-label={`${name}: ${label}`}
         aria-expanded={place !== undefined}
         icon={icon}
-        selected={selected}
+        look={selected ? 'selected' : 'plain'}
         trailingIcon={icon ? undefined : chevron}
         onPress={open}
       />
