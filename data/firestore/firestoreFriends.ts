@@ -3,7 +3,6 @@ import {
   collection,
   doc,
   getDocFromServer,
-  getDocsFromServer,
   onSnapshot,
   query,
   runTransaction,
@@ -11,23 +10,12 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore';
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 import { contactSchema } from '@/domain/entities/friendship';
-import { listItemSchema, namedListSchema } from '@/domain/entities/namedList';
-import { imdbIdSchema } from '@/domain/entities/primitives';
 import { recommendationSchema } from '@/domain/entities/recommendation';
 import { EMPTY_SHELF, readShelf, type Shelf } from '@/domain/entities/shelf';
 import { projectShelf } from '@/domain/policies/friends/projectShelf';
 import type { FollowList, FriendsRemote } from '../friends/FriendsRemote';
-
-const friendListSchema = namedListSchema
-  .extend({ items: z.record(imdbIdSchema, listItemSchema.pick({ position: true })).default({}) })
-  .transform(({ items, ...list }) => ({
-    ...list,
-    imdbIds: Object.entries(items)
-      .sort(([, a], [, b]) => a.position - b.position)
-      .map(([imdbId]) => imdbId),
-  }));
 
 function follow<Schema extends z.ZodTypeAny>(
   source: Query,
@@ -66,14 +54,6 @@ export function firestoreFriends(db: Firestore, uid: string): FriendsRemote {
     async shelfOf(friendId) {
       const stored = await getDocFromServer(doc(db, 'users', friendId, 'shared', 'shelf'));
       return readShelf(stored.data()) ?? EMPTY_SHELF;
-    },
-
-    async listsOf(friendId) {
-      const lists = collection(db, 'users', friendId, 'watchlists');
-      const { docs } = await getDocsFromServer(query(lists, where('deleted', '==', false)));
-      return docs
-        .flatMap((stored) => friendListSchema.safeParse(stored.data()).data ?? [])
-        .sort((a, b) => a.createdAt - b.createdAt);
     },
 
     async publishShelf(entries, now) {

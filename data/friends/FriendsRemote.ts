@@ -10,7 +10,7 @@ export type FollowList<Item> = (
   onFailure: () => void,
 ) => () => void;
 
-export interface FriendsRemote extends Pick<Circle, 'shelfOf' | 'listsOf'> {
+export interface FriendsRemote extends Pick<Circle, 'shelfOf'> {
   followInbox: FollowList<Recommendation>;
   followIncomingRequests: FollowList<Contact>;
   followContacts: FollowList<Contact>;

@@ -35,7 +35,6 @@ export function openCircle(
       },
     },
     shelfOf: async (friendId) => (await connect()).shelfOf(friendId),
-    listsOf: async (friendId) => (await connect()).listsOf(friendId),
     reconnect() {
       for (const list of wanted) {
         list.stop();

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { friendListSchema } from '@/domain/entities/friendList';
 import { uidSchema } from '@/domain/entities/friendship';
 import { imdbIdSchema } from '@/domain/entities/primitives';
 import { usernameSchema } from '@/domain/entities/profile';
@@ -8,6 +9,10 @@ import { defineCalls } from './call';
 import { imdbIdsSchema } from './catalogueShapes';
 
 export const MAX_FRIENDS = 500;
+export const OVERLAP_PAGE_SIZE = 20;
+
+const overlapSchema = z.object({ watchlist: z.number(), watching: z.number() });
+export type Overlap = z.infer<typeof overlapSchema>;
 
 const byUsername = z.object({ username: usernameSchema });
 const byUid = z.object({ uid: uidSchema });
@@ -49,9 +54,15 @@ export const friendCalls = defineCalls('friends', {
     }),
     reply: done,
   },
-  /** For each friend, by uid, how many of these titles are on their shelf. */
-  overlap: {
-    request: z.object({ imdbIds: imdbIdsSchema }),
-    reply: z.record(z.object({ watchlist: z.number(), watching: z.number() })),
+
+  /** How many of `imdbIds` each friend has, by uid. A uid that is not a friend's is omitted. */
+  countOverlap: {
+    request: z.object({
+      friendIds: z.array(uidSchema).min(1).max(OVERLAP_PAGE_SIZE),
+      imdbIds: imdbIdsSchema,
+    }),
+    reply: z.record(overlapSchema),
   },
+  /** A friend's named lists, oldest first. */
+  getLists: { request: byUid, reply: z.array(friendListSchema) },
 });

@@ -1,5 +1,4 @@
 import type { Contact } from '@/domain/entities/friendship';
-import type { NamedList } from '@/domain/entities/namedList';
 import type { Recommendation, RecommendationState } from '@/domain/entities/recommendation';
 import type { Shelf } from '@/domain/entities/shelf';
 import type { Watchable } from './Watchable';
@@ -8,10 +7,6 @@ export interface LiveList<Item> {
   /** Undefined until the server has answered once. They stay when the connection goes. */
   items: readonly Item[] | undefined;
   unreachable: boolean;
-}
-
-export interface FriendList extends NamedList {
-  imdbIds: string[];
 }
 
 /** A viewer's dealings with other people, on three listeners however many people there are. */
@@ -24,7 +19,6 @@ export interface Circle {
   /** Shows in the inbox at once, and is taken back if the server cannot be told. */
   answer: (recommendation: Recommendation, state: RecommendationState) => Promise<void>;
   shelfOf: (friendId: string) => Promise<Shelf>;
-  listsOf: (friendId: string) => Promise<FriendList[]>;
   reconnect: () => void;
   /** Listens, and keeps the viewer's own shelf published. Returns the way to stop. */
   start: () => () => void;

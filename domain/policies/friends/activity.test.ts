@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../calendar';
-import { activityOf, formatAge } from './activity';
+import { listActivity, formatAge } from './activity';
 
 const now = new Date(2027, 1, 20, 12).getTime();
 const daysAgo = (days) => now - days * DAY_MS;
@@ -23,11 +23,18 @@ test('lists the last month newest first, and a date in the future cannot hold th
       },
     },
   ];
-  expect(activityOf(friends, now).map(({ verb, imdbId }) => `${verb} ${imdbId}`)).toEqual([
+  expect(listActivity(friends, now).map(({ verb, imdbId }) => `${verb} ${imdbId}`)).toEqual([
     'saved b',
     'is watching c',
     'started a',
   ]);
+});
+
+test('one friend contributes at most their latest viewing and their latest save', () => {
+  const createItems = (prefix) =>
+    [3, 1, 2].map((days) => ({ imdbId: prefix + days, at: daysAgo(days) }));
+  const friend = { recent: { watching: createItems('watching'), saved: createItems('saved') } };
+  expect(listActivity([friend], now).map(({ imdbId }) => imdbId)).toEqual(['watching1', 'saved1']);
 });
 
 test.each([

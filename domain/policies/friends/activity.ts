@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import type { Friend } from '@/domain/entities/friendship';
 import type { Instant } from '@/domain/entities/primitives';
 import type { ShelfItem } from '@/domain/entities/shelf';
@@ -14,16 +15,22 @@ function watchingVerb({ season, episode }: ShelfItem): FriendActivity['verb'] {
   return season === 1 && episode === 1 ? 'started' : 'is watching';
 }
 
-/** What friends did lately, newest first. */
-export function activityOf(friends: readonly Friend[], now: Instant): FriendActivity[] {
-  return friends
-    .flatMap((friend): FriendActivity[] => [
-      ...friend.recent.watching.map((item) => ({ ...item, friend, verb: watchingVerb(item) })),
-      ...friend.recent.saved.map((item) => ({ ...item, friend, verb: 'saved' as const })),
-    ])
-    .filter(({ at }) => at > now - SHOWN.days * DAY_MS && at < now + DAY_MS)
-    .sort((a, b) => b.at - a.at)
-    .slice(0, SHOWN.events);
+/** The latest of `items` in the last 30 days. Clients set `at`, so far-future values are ignored. */
+function findLatest(items: readonly ShelfItem[], now: Instant): ShelfItem | undefined {
+  const recent = items.filter(({ at }) => at > now - SHOWN.days * DAY_MS && at < now + DAY_MS);
+  return maxBy(recent, ({ at }) => at);
+}
+
+/** Each friend's latest viewing and latest save, newest first, so that no friend can fill the feed. */
+export function listActivity(friends: readonly Friend[], now: Instant): FriendActivity[] {
+  const activities: FriendActivity[] = [];
+  for (const friend of friends) {
+    const watching = findLatest(friend.recent.watching, now);
+    const saved = findLatest(friend.recent.saved, now);
+    if (watching) activities.push({ ...watching, friend, verb: watchingVerb(watching) });
+    if (saved) activities.push({ ...saved, friend, verb: 'saved' });
+  }
+  return activities.sort((a, b) => b.at - a.at).slice(0, SHOWN.events);
 }
 
 /** "Season 2, episode 4" */

@@ -27,6 +27,8 @@ export async function purgeSocialRows(server: Server, uid: string): Promise<void
   await deleteMatches(
     db,
     db.collection('recommendations').where('toId', '==', uid),
+    db.collection('archivedNotes').where('fromId', '==', uid),
+    db.collection('archivedNotes').where('toId', '==', uid),
     db.collection('reports').where('reporterId', '==', uid),
     db.collection('reports').where('reportedId', '==', uid),
   );

@@ -15,10 +15,12 @@ import {
 import { viewersOnly } from '../shared/access';
 import { serve, type Endpoint, type Handlers } from '../shared/serve';
 import type { Server } from '../shared/server';
+import { archiveRecommendations } from './archiveRecommendations';
 import { changeFriendship } from './changeFriendship';
 import { findPerson } from './findPerson';
+import { getFriendLists } from './getFriendLists';
 import { answerRecommendation, sendRecommendation } from './recommendations';
-import { contactRef, deleteMatches, friendsOf, recommendationsBetween } from './records';
+import { contactRef, friendsOf } from './records';
 import { fileReport } from './reports';
 import { countOverlap } from './shelves';
 
@@ -37,8 +39,6 @@ async function checkRoomToAccept({ db }: Server, me: string, them: string): Prom
 }
 
 export function friendHandlers(server: Server): Handlers<typeof friendCalls, UserProfile> {
-  const { db } = server;
-
   async function personNamed(
     username: string,
     me: string,
@@ -70,11 +70,7 @@ export function friendHandlers(server: Server): Handlers<typeof friendCalls, Use
       const { authId: them } = await personNamed(username, me, 'blocks');
       await changeFriendship(server, me, them, afterBlock);
       // Their Inbox is cleared too, so that to them a block looks just like a deleted account.
-      await deleteMatches(
-        db,
-        recommendationsBetween(db, them, me),
-        recommendationsBetween(db, me, them),
-      );
+      await archiveRecommendations(server, me, them);
       return null;
     },
     unblock: ({ uid }, { authId: me }) => changeFriendship(server, me, uid, afterUnblock),
@@ -83,7 +79,8 @@ export function friendHandlers(server: Server): Handlers<typeof friendCalls, Use
 
     recommend: (request, caller) => sendRecommendation(server, caller, request),
     answer: (request, { authId: me }) => answerRecommendation(server, me, request),
-    overlap: ({ imdbIds }, { authId: me }) => countOverlap(server, me, imdbIds),
+    countOverlap: (request, { authId: me }) => countOverlap(server, me, request),
+    getLists: ({ uid }, { authId: me }) => getFriendLists(server, me, uid),
   };
 }
 

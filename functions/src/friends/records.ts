@@ -27,8 +27,17 @@ export const allowanceRef = (db: Firestore, uid: string, allowance: Allowance): 
 export const friendsOf = (db: Firestore, uid: string): Query =>
   db.collection(`users/${uid}/contacts`).where('state', '==', 'friend');
 
-export const recommendationsBetween = (db: Firestore, fromId: string, toId: string): Query =>
-  db.collection('recommendations').where('fromId', '==', fromId).where('toId', '==', toId);
+/** The collections whose documents have a `fromId`, a `toId` and possibly a `note`. */
+export const NOTE_COLLECTIONS = ['recommendations', 'archivedNotes'] as const;
+
+export function querySent(
+  db: Firestore,
+  collection: (typeof NOTE_COLLECTIONS)[number],
+  fromId: string,
+  toId: string,
+): Query {
+  return db.collection(collection).where('fromId', '==', fromId).where('toId', '==', toId);
+}
 
 export async function friendIdsOf(db: Firestore, uid: string): Promise<string[]> {
   return (await friendsOf(db, uid).select().get()).docs.map((contact) => contact.id);

@@ -1,33 +1,35 @@
-import { chunk, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import type { ReplyOf } from '@/domain/calls/call';
-import type { friendCalls } from '@/domain/calls/friendCalls';
+import type { CheckedRequestOf } from '@/domain/calls/call';
+import type { friendCalls, Overlap } from '@/domain/calls/friendCalls';
 import { EMPTY_SHELF, readShelf, watchlistOf } from '@/domain/entities/shelf';
 import { recentTitlesOf } from '@/domain/policies/friends/projectShelf';
 import type { Server } from '../shared/server';
 import { contactRef, friendIdsOf, friendshipRef, shelfRef } from './records';
 
-/** A shelf can approach 1 MiB, so only this many are held at a time. */
-const SHELVES_AT_ONCE = 50;
-
 export async function countOverlap(
   { db }: Server,
-  me: string,
-  imdbIds: string[],
-): Promise<ReplyOf<typeof friendCalls.overlap>> {
-  const wanted = new Set(imdbIds);
-  const counts: ReplyOf<typeof friendCalls.overlap> = {};
-  for (const friendIds of chunk(await friendIdsOf(db, me), SHELVES_AT_ONCE)) {
-    const shelves = await db.getAll(...friendIds.map((uid) => shelfRef(db, uid)));
-    friendIds.forEach((uid, index) => {
+  viewerId: string,
+  { friendIds, imdbIds }: CheckedRequestOf<typeof friendCalls.countOverlap>,
+): Promise<Record<string, Overlap>> {
+  const friendships = await db.getAll(...friendIds.map((uid) => friendshipRef(db, viewerId, uid)));
+  const acceptedIds = friendIds.filter(
+    (_, index) => friendships[index]?.get('state') === 'accepted',
+  );
+  if (acceptedIds.length === 0) return {};
+
+  const shelves = await db.getAll(...acceptedIds.map((uid) => shelfRef(db, uid)));
+  const requestedIds = new Set(imdbIds);
+  return Object.fromEntries(
+    acceptedIds.map((uid, index) => {
       const shelf = readShelf(shelves[index]?.data()) ?? EMPTY_SHELF;
-      counts[uid] = {
-        watchlist: watchlistOf(shelf).filter((imdbId) => wanted.has(imdbId)).length,
-        watching: shelf.watching.filter(({ imdbId }) => wanted.has(imdbId)).length,
+      const overlap: Overlap = {
+        watchlist: watchlistOf(shelf).filter((imdbId) => requestedIds.has(imdbId)).length,
+        watching: shelf.watching.filter(({ imdbId }) => requestedIds.has(imdbId)).length,
       };
-    });
-  }
-  return counts;
+      return [uid, overlap];
+    }),
+  );
 }
 
 /**

@@ -10,7 +10,7 @@ import { Cover } from '../../covers/Cover';
 import { needsCaption } from '../../titles/PosterCard';
 import { SaveButton } from '../../titles/SaveButton';
 import { useOpenTitle } from '../../titles/useOpenTitle';
-import { AvailabilityLine } from '../../watch/AvailabilityLine';
+import { AvailabilityLine, useAvailability } from '../../watch/AvailabilityLine';
 import { AwaitedTitleRow, UnknownTitle } from '../profile/AwaitedTitleRow';
 import type { AwaitedCard } from '../useCardLookup';
 
@@ -34,11 +34,12 @@ interface Props<Card> {
 
 function CoverCell({ card, width, offersSave }: Props<TitleCard>): ReactNode {
   const openTitle = useOpenTitle();
+  const { spoken } = useAvailability(card);
   return (
     <>
       <Tappable
         role="link"
-        aria-label={card.name}
+        aria-label={`${card.name}, ${spoken}`}
         onPress={() => openTitle(card)}
         style={styles.cover}
       >

@@ -69,8 +69,8 @@ function Outcome({ model, onClearFilters }: Props): ReactNode {
   const { suggestion } = model;
   const openTitle = useOpenTitle();
   const coverWidth = Math.round(Math.min(240, Math.max(110, useWindowDimensions().height / 4.8)));
-  if (model.failed) return <FriendsOffline onRetry={model.retry} />;
-  if (!model.complete) {
+  if (!model.isReady && model.failed) return <FriendsOffline onRetry={model.retry} />;
+  if (!model.isReady) {
     return (
       <Skeleton style={styles.bones}>
         <Bone width={coverWidth} height={coverWidth * 1.5} radius={RADIUS.tile} />
@@ -107,7 +107,7 @@ function Together(props: FriendProps): ReactNode {
   const { screenWidth } = useLayout();
   return (
     <Screen title={TITLE}>
-      {model.complete && model.suggestion && (
+      {model.isReady && model.suggestion && (
         <Beam litId={model.suggestion.card.imdbId} width={screenWidth} />
       )}
       <BackHeader

@@ -12,7 +12,9 @@ import { useCardLookup, type CardLookup } from '../useCardLookup';
 
 const SIDES: Side[] = ['both', 'onlyMe', 'onlyThem'];
 
-export interface TogetherModel extends Omit<CardLookup, 'cardOf'> {
+export interface TogetherModel extends Pick<CardLookup, 'failed' | 'retry'> {
+  /** No card that is still loading could change the outcome. */
+  isReady: boolean;
   /** Everything that either saved, before the filter. */
   cards: TitleCard[];
   suggestion: { card: TitleCard; why: string } | undefined;
@@ -27,7 +29,9 @@ export function usePickTogether(
   filter: TitleFilter,
 ): TogetherModel {
   const comparison = useComparison(shelf);
-  const { cardOf, ...lookup } = useCardLookup(SIDES.flatMap((side) => comparison[side]));
+  const { cardOf, complete, failed, retry } = useCardLookup(
+    SIDES.flatMap((side) => comparison[side]),
+  );
   const matches = useCardMatcher(filter);
   const { context, serviceOf } = useWatchContext();
   const [passedIds, setPassedIds] = useState<string[]>([]);
@@ -45,13 +49,17 @@ export function usePickTogether(
     chance,
   );
 
+  const hasAllCommonCards = comparison.both.every((imdbId) => cardOf(imdbId) !== undefined);
+
   function drawWithout(imdbIds: string[]): void {
     setPassedIds(imdbIds);
     setChance(Math.random());
   }
 
   return {
-    ...lookup,
+    failed,
+    retry,
+    isReady: complete || (pick?.side === 'both' && hasAllCommonCards),
     cards: saved.map(({ card }) => card),
     suggestion: pick && {
       card: pick.card,

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Instant } from '@/domain/entities/primitives';
 import type { Recommendation } from '@/domain/entities/recommendation';
 import type { TitleCard } from '@/domain/entities/title';
-import { activityOf, type FriendActivity } from '@/domain/policies/friends/activity';
+import { listActivity, type FriendActivity } from '@/domain/policies/friends/activity';
 import { useWatchable } from '../../hooks/useWatchable';
 import { useCircle } from '../FriendsProvider';
 import { useCardLookup, type CardLookup } from '../useCardLookup';
@@ -48,7 +48,7 @@ export function useInbox(): Inbox {
   const now = useNow();
   const received = items ?? [];
   const freshIds = useFreshIds(received);
-  const activities = activityOf(contacts.friends, now);
+  const activities = listActivity(contacts.friends, now);
   const { cardOf, complete, failed, retry } = useCardLookup(
     [...received, ...activities].map(({ imdbId }) => imdbId),
   );

@@ -8,6 +8,7 @@ import { SPACE } from '../../constants/metrics';
 import { AwaitedCover } from '../AwaitedCover';
 import { PersonLine } from '../PersonLine';
 import type { CardLookup } from '../useCardLookup';
+import { useTitlesInCommon } from './useTitlesInCommon';
 
 const THUMBNAIL = 44;
 
@@ -27,10 +28,12 @@ export function nowWatching(friend: Friend): string[] {
 
 interface Props extends Pick<CardLookup, 'cardOf'> {
   friend: Friend;
-  inCommon: number | undefined;
+  /** The result of `getOverlapPage` for this friend. */
+  pageIds: string[];
 }
 
-export function FriendRow({ friend, inCommon, cardOf }: Props): ReactNode {
+export function FriendRow({ friend, pageIds, cardOf }: Props): ReactNode {
+  const inCommon = useTitlesInCommon(friend.uid, pageIds);
   const detail = inCommon ? `${countOf(inCommon, 'title')} in common` : `@${friend.username}`;
   const cards = nowWatching(friend)
     .map(cardOf)

@@ -15,13 +15,13 @@ import { useViewer } from '../../di/ViewerContext';
 import { EmptySeat } from '../../drawings/EmptySeat';
 import { useWatchable } from '../../hooks/useWatchable';
 import { FriendsOffline, OfflineBanner } from '../FriendsOffline';
+import { getOverlapPage } from '../getOverlapPage';
 import { PeopleSkeleton } from '../PersonLine';
 import { useCardLookup } from '../useCardLookup';
 import { useContacts } from '../useContacts';
 import { ContactsCard } from './ContactsCard';
 import { FriendRow, nowWatching } from './FriendRow';
 import { UsernameResult } from './UsernameResult';
-import { useTitlesInCommon } from './useTitlesInCommon';
 
 const styles = StyleSheet.create({
   search: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
@@ -51,7 +51,6 @@ export function PeopleTab({ focusSearch, onMenu }: Props): ReactNode {
   const { friends, requests, offline } = useContacts();
   const [typed, setTyped] = useState('');
   const { cardOf } = useCardLookup(friends.flatMap(nowWatching));
-  const inCommonWith = useTitlesInCommon(friends.length);
   const padding = useScrollPadding();
   const shown = matchFriends(friends, typed);
   const isEmpty = !typed && friends.length + requests.length === 0;
@@ -72,7 +71,7 @@ export function PeopleTab({ focusSearch, onMenu }: Props): ReactNode {
         data={shown}
         keyExtractor={(friend) => friend.uid}
         renderItem={({ item }) => (
-          <FriendRow friend={item} inCommon={inCommonWith(item)} cardOf={cardOf} />
+          <FriendRow friend={item} pageIds={getOverlapPage(friends, item)} cardOf={cardOf} />
         )}
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"

@@ -1,28 +1,31 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { friendCalls } from '@/domain/calls/friendCalls';
-import type { Friend } from '@/domain/entities/friendship';
 import { savedItems } from '@/domain/policies/friends/projectShelf';
 import { usePorts } from '../../di/AppPorts';
 import { useViewer } from '../../di/ViewerContext';
 import { useSelected } from '../../hooks/useWatchable';
 
-/** The server reads every friend's shelf for this, so it is asked only as the list comes into view. */
-export function useTitlesInCommon(friendCount: number): (friend: Friend) => number | undefined {
+const STALE_TIME_MS = 30_000;
+
+/** The number of titles on both watchlists. One call serves every friend in `pageIds`. */
+export function useTitlesInCommon(friendId: string, pageIds: string[]): number | undefined {
   const { backend } = usePorts();
   const { uid, store } = useViewer();
-  const focused = useIsFocused();
-  const complete = useSelected(store.sync, (sync) => sync.complete);
+  const isFocused = useIsFocused();
+  const isLibraryComplete = useSelected(store.sync, (sync) => sync.complete);
+  const entryCount = useSelected(store.entries, (entries) => entries.length);
   const { data } = useQuery({
-    queryKey: ['titlesInCommon', uid, friendCount],
+    // A title saved from Compare changes `entryCount`, so the count is current after going back.
+    queryKey: ['titlesInCommon', uid, pageIds, entryCount],
     queryFn: () =>
-      backend.call(friendCalls.overlap, {
+      backend.call(friendCalls.countOverlap, {
+        friendIds: pageIds,
         imdbIds: savedItems(store.entries.getState()).map(({ imdbId }) => imdbId),
       }),
-    enabled: focused && complete && friendCount > 0,
-    // The more that an answer costs, the longer it serves.
-    staleTime: friendCount * 1000,
+    enabled: isFocused && isLibraryComplete,
+    staleTime: STALE_TIME_MS,
     placeholderData: keepPreviousData,
   });
-  return (friend) => data?.[friend.uid]?.watchlist;
+  return data?.[friendId]?.watchlist;
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import plane from 'ionicons/dist/svg/paper-plane.svg';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { OVERLAP_PAGE_SIZE } from '@/domain/calls/friendCalls';
 import { MAX_NOTE_LENGTH } from '@/domain/entities/recommendation';
 import { matchFriends } from '@/domain/policies/friends/matchFriends';
 import { dotted } from '@/domain/policies/wording';
@@ -11,22 +12,21 @@ import { FieldError } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/sheet/Sheet';
-import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { Tick } from '../../components/Tick';
 import { SPACE } from '../../constants/metrics';
 import { Cover } from '../../covers/Cover';
 import { EmptySeat } from '../../drawings/EmptySeat';
 import { FriendsOffline } from '../FriendsOffline';
-import { PeopleSkeleton, PersonLine } from '../PersonLine';
+import { getOverlapPage } from '../getOverlapPage';
+import { PeopleSkeleton } from '../PersonLine';
 import { useContacts } from '../useContacts';
+import { FriendCheckbox } from './FriendCheckbox';
 import { useFriendPicker, type FriendPickerProps } from './useFriendPicker';
 
 const MOST_WITHOUT_SEARCH = 8;
 
 const styles = StyleSheet.create({
-  choice: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: 10 },
   counter: { alignSelf: 'flex-end', paddingBottom: SPACE.md },
 });
 
@@ -56,7 +56,10 @@ export function FriendPicker(props: FriendPickerProps): ReactNode {
   const picker = useFriendPicker(props, friends);
   const [typed, setTyped] = useState('');
   const hasMany = friends.length > MOST_WITHOUT_SEARCH;
-  const shown = matchFriends(friends, typed);
+  const [rowCount, setRowCount] = useState(OVERLAP_PAGE_SIZE);
+  const matches = matchFriends(friends, typed);
+  // The sheet does not virtualise, so rows are paged. A selected friend is always rendered.
+  const shown = matches.filter(({ uid }, index) => index < rowCount || draft.toIds.includes(uid));
 
   return (
     <Sheet
@@ -105,17 +108,22 @@ export function FriendPicker(props: FriendPickerProps): ReactNode {
       {shown.map((friend, index) => (
         <Fragment key={friend.uid}>
           {index > 0 && <Divider />}
-          <Tappable
-            role="checkbox"
-            aria-checked={draft.toIds.includes(friend.uid)}
-            onPress={() => picker.toggle(friend)}
-            style={styles.choice}
-          >
-            <PersonLine person={friend} detail={picker.detailOf(friend)} />
-            <Tick on={draft.toIds.includes(friend.uid)} />
-          </Tappable>
+          <FriendCheckbox
+            friend={friend}
+            pageIds={getOverlapPage(friends, friend)}
+            imdbId={card.imdbId}
+            checked={draft.toIds.includes(friend.uid)}
+            onToggle={() => picker.toggle(friend)}
+          />
         </Fragment>
       ))}
+      {shown.length < matches.length && (
+        <Button
+          label="Show more"
+          kind="link"
+          onPress={() => setRowCount(rowCount + OVERLAP_PAGE_SIZE)}
+        />
+      )}
     </Sheet>
   );
 }

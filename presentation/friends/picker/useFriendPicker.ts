@@ -5,7 +5,7 @@ import type { Friend } from '@/domain/entities/friendship';
 import type { TitleCard } from '@/domain/entities/title';
 import { countOf } from '@/domain/policies/wording';
 import { showToast } from '../../components/toast/toast';
-import { useCall, useCommand } from '../../hooks/useCall';
+import { useCommand } from '../../hooks/useCall';
 import { firstName } from '../firstName';
 
 /** It outlasts the sheet, so closing loses no note and a second try delivers nothing twice. */
@@ -26,7 +26,6 @@ export interface FriendPickerProps {
 interface FriendPickerModel {
   /** "Maya" or "2 friends". Undefined while nobody is chosen. */
   recipients: string | undefined;
-  detailOf: (friend: Friend) => string;
   toggle: (friend: Friend) => void;
   send: () => void;
   sending: boolean;
@@ -37,7 +36,6 @@ export function useFriendPicker(
   { card, draft, onChange, onSent }: FriendPickerProps,
   friends: Friend[],
 ): FriendPickerModel {
-  const { data: overlap } = useCall(friendCalls.overlap, { imdbIds: [card.imdbId] });
   const { mutateAsync, isPending, error, reset } = useCommand(friendCalls.recommend);
   const chosen = friends.filter(({ uid }) => draft.toIds.includes(uid));
   const [first] = chosen;
@@ -51,10 +49,6 @@ export function useFriendPicker(
 
   return {
     recipients,
-    detailOf({ uid, username }) {
-      if (overlap?.[uid]?.watching) return 'Already watching it';
-      return overlap?.[uid]?.watchlist ? 'Already on their watchlist' : `@${username}`;
-    },
     toggle({ uid }) {
       if (error) reset();
       onChange({ ...draft, toIds: xor(draft.toIds, [uid]) });

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { FriendList } from '@/domain/entities/friendList';
 import type { Friend } from '@/domain/entities/friendship';
 import { countOf } from '@/domain/policies/wording';
-import type { FriendList } from '@/domain/repositories/Circle';
 import { MenuRow } from '../../components/MenuRow';
 import { Row } from '../../components/Stacks';
 import { Text } from '../../components/Text';

@@ -1,10 +1,12 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { friendCalls } from '@/domain/calls/friendCalls';
+import type { FriendList } from '@/domain/entities/friendList';
 import type { Friend } from '@/domain/entities/friendship';
 import { watchlistOf, type Shelf } from '@/domain/entities/shelf';
 import { compareWatchlists, type Comparison } from '@/domain/policies/friends/compareWatchlists';
 import { savedItems } from '@/domain/policies/friends/projectShelf';
-import type { FriendList } from '@/domain/repositories/Circle';
 import { useViewer } from '../../di/ViewerContext';
+import { useCall } from '../../hooks/useCall';
 import { useWatchable } from '../../hooks/useWatchable';
 import { useCircle } from '../FriendsProvider';
 
@@ -24,12 +26,7 @@ export function useFriendShelf({ uid, recent }: Friend): UseQueryResult<Shelf> {
 }
 
 export function useFriendLists({ uid }: Friend): UseQueryResult<FriendList[]> {
-  const { listsOf } = useCircle();
-  return useQuery({
-    queryKey: ['friendLists', uid],
-    queryFn: () => listsOf(uid),
-    staleTime: FRESH_MS,
-  });
+  return useCall(friendCalls.getLists, { uid }, { staleTime: FRESH_MS });
 }
 
 export function useComparison(shelf: Shelf): Comparison {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -8,9 +8,11 @@ import { FriendsOffline, OfflineBanner } from '../FriendsOffline';
 import { ContactsCard } from '../people/ContactsCard';
 import { PeopleSkeleton } from '../PersonLine';
 import { useContacts } from '../useContacts';
+import { PersonMenu } from './PersonMenu';
 
 function BlockedPeople(): ReactNode {
   const { blocked, loaded, offline } = useContacts();
+  const [menuUsername, setMenuUsername] = useState<string>();
   if (!loaded) return offline ? <FriendsOffline /> : <PeopleSkeleton />;
   if (blocked.length === 0) {
     return (
@@ -27,7 +29,10 @@ function BlockedPeople(): ReactNode {
       <Text tone="muted">
         They can’t find you, send you requests or recommend titles, and they haven’t been told.
       </Text>
-      <ContactsCard contacts={blocked} />
+      <ContactsCard contacts={blocked} onMenu={setMenuUsername} />
+      {menuUsername ? (
+        <PersonMenu username={menuUsername} onClose={() => setMenuUsername(undefined)} />
+      ) : null}
     </>
   );
 }

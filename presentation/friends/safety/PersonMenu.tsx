@@ -18,7 +18,9 @@ interface Props {
 }
 
 export function PersonMenu({ username, onClose, onParted }: Props): ReactNode {
-  const friend = useContacts().friends.find((known) => known.username === username);
+  const { friends, blocked } = useContacts();
+  const friend = friends.find((contact) => contact.username === username);
+  const isBlocked = blocked.some((contact) => contact.username === username);
   const [step, setStep] = useState<'unfriend' | 'block' | 'report'>();
   const unfriend = useFriendCommand(friendCalls.unfriend);
   const block = useFriendCommand(friendCalls.block);
@@ -29,12 +31,14 @@ export function PersonMenu({ username, onClose, onParted }: Props): ReactNode {
   }
 
   if (step === 'report')
-    return <ReportSheet username={username} onClose={onClose} onBlocked={part} />;
+    return (
+      <ReportSheet username={username} isBlocked={isBlocked} onClose={onClose} onBlocked={part} />
+    );
   if (step === 'block') {
     return (
       <QuestionSheet
         title={`Block @${username}?`}
-        message="They won’t be able to find you, send you requests or recommend titles, and they won’t be told. Any friendship and recommendations between you are removed."
+        message="They won’t be able to find you, send you requests or recommend titles, and they won’t be told. Any friendship ends, and what you recommended to each other leaves both Inboxes."
         yesLabel="Block"
         destructive
         onYes={() => {
@@ -69,7 +73,9 @@ export function PersonMenu({ username, onClose, onParted }: Props): ReactNode {
       {friend && (
         <MenuRow icon={personRemove} label="Unfriend" onPress={() => setStep('unfriend')} />
       )}
-      <MenuRow icon={ban} label="Block" tone="danger" onPress={() => setStep('block')} />
+      {!isBlocked && (
+        <MenuRow icon={ban} label="Block" tone="danger" onPress={() => setStep('block')} />
+      )}
       <MenuRow icon={flag} label="Report" tone="danger" onPress={() => setStep('report')} />
     </Sheet>
   );

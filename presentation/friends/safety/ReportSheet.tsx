@@ -16,14 +16,15 @@ import { usePorts } from '../../di/AppPorts';
 
 interface Props {
   username: string;
+  isBlocked: boolean;
   onClose: () => void;
   onBlocked: () => void;
 }
 
-export function ReportSheet({ username, onClose, onBlocked }: Props): ReactNode {
+export function ReportSheet({ username, isBlocked, onClose, onBlocked }: Props): ReactNode {
   const { backend } = usePorts();
   const [chosen, setChosen] = useState<ReportReason>();
-  const [alsoBlock, setAlsoBlock] = useState(true);
+  const [alsoBlock, setAlsoBlock] = useState(!isBlocked);
   const { mutate, isPending, error } = useMutation({
     // The report goes first, because it quotes notes that a block deletes.
     async mutationFn(reason: ReportReason) {
@@ -66,8 +67,12 @@ export function ReportSheet({ username, onClose, onBlocked }: Props): ReactNode 
           />
         ))}
       </View>
-      <Divider />
-      <ToggleRow label="Block them too" on={alsoBlock} onChange={setAlsoBlock} />
+      {!isBlocked && (
+        <>
+          <Divider />
+          <ToggleRow label="Block them too" on={alsoBlock} onChange={setAlsoBlock} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { seedFriends, seedShelf } from '@/dev/seedFriends';
+import { seedFriends, seedFriendship, seedShelf } from '@/dev/seedFriends';
 import { friendCalls } from '@/domain/calls/friendCalls';
 import { hideFromOthers, purgeSocialRows } from '@/functions/src/friends/forgetViewer';
 import { profileRef } from '@/functions/src/friends/records';
@@ -38,6 +38,7 @@ test('to a blocked person, every call answers just as it does for a deleted acco
       id,
       sendId,
       toIds: [uid],
+      friendIds: [uid],
       imdbId: HEAT,
       imdbIds: [HEAT],
       reason: 'spam',
@@ -74,16 +75,26 @@ test('unblocking makes two people strangers, not friends', async () => {
   expect(await call(bob, 'find', named(ann))).toEqual(named(ann));
 });
 
-test('a second report keeps the notes that a block has since deleted', async () => {
+test('a report filed after a block still quotes the notes', async () => {
   const { twoFriends, call, recommend, rows } = await newWorld();
-  const [ann, bob] = await twoFriends();
-  await recommend(bob, [ann], { note: 'Something nasty' });
-  await call(ann, 'report', { ...named(bob), reason: 'harassment' });
-  await call(ann, 'block', named(bob));
-  await call(ann, 'report', { ...named(bob), reason: 'harassment' });
+  const [recipient, sender] = await twoFriends();
+  await recommend(sender, [recipient], { note: 'Something nasty' });
+  await recommend(recipient, [sender], { note: 'Please stop' });
+  await call(recipient, 'block', named(sender));
+  await call(recipient, 'report', { ...named(sender), reason: 'harassment' });
   expect(await rows('reports')).toMatchObject([
-    { reportedId: bob.authId, notes: ['Something nasty'] },
+    { reportedId: sender.authId, notes: ['Something nasty'] },
   ]);
+});
+
+test('a sender cannot erase their notes from a report by blocking and unblocking', async () => {
+  const { twoFriends, call, recommend, rows } = await newWorld();
+  const [recipient, sender] = await twoFriends();
+  await recommend(sender, [recipient], { note: 'Something nasty' });
+  await call(sender, 'block', named(recipient));
+  await call(sender, 'unblock', byUid(recipient));
+  await call(recipient, 'report', { ...named(sender), reason: 'harassment' });
+  expect(await rows('reports')).toMatchObject([{ notes: ['Something nasty'] }]);
 });
 
 test('a deleted viewer is hidden at once, and after the purge no social record names them', async () => {
@@ -104,6 +115,8 @@ test('a deleted viewer is hidden at once, and after the purge no social record n
     [leaver, blocked],
     [blocking, leaver],
   ]) {
+    await seedFriendship(from.authId, about.authId, server);
+    await recommend(about, [from], { note: 'Archived by the block' });
     await call(from, 'report', { ...named(about), reason: 'spam' });
     await call(from, 'block', named(about));
   }

@@ -13,7 +13,7 @@ import { firestoreFriends } from '@/data/firestore/firestoreFriends';
 import { PROJECT_ID } from '@/dev/emulators';
 import { seedFriends } from '@/dev/seedFriends';
 import { seedList } from '@/dev/seedLists';
-import { seedEntries, seedRecords } from '@/dev/seedRecords';
+import { emulatedServer, seedEntries, seedRecords } from '@/dev/seedRecords';
 import { newLogin, signedOutClient, signUp } from '@/dev/testClient';
 import { friendCalls } from '@/domain/calls/friendCalls';
 import { reportCalls } from '@/domain/calls/reportCalls';
@@ -25,6 +25,7 @@ import { operatorTarget } from '@/operator/target';
 import { HEAT, named, outcomeOf } from './world';
 
 const [WATCHING, SAVED, WATCHED] = ['tt0903747', 'tt0816692', 'tt0068646'];
+const REMOVED_FROM_LIST = 'tt0078748';
 const LIBRARY = [
   {
     imdbId: WATCHING,
@@ -48,7 +49,10 @@ const recommend = (from, toId, more = {}) =>
 beforeAll(async () => {
   me = await signUp({ login: newLogin('Wilhelmina Private') });
   await seedEntries(me.uid, LIBRARY);
-  await seedList(me.uid, 'Rainy Sundays', [SAVED]);
+  const listId = await seedList(me.uid, 'Rainy Sundays', [SAVED]);
+  await emulatedServer()
+    .db.doc(`users/${me.uid}/watchlists/${listId}`)
+    .update({ removed: { [REMOVED_FROM_LIST]: 1 } });
   await seedRecords(
     me.uid,
     'subscriptions',
@@ -97,6 +101,7 @@ async function readableBy({ db }) {
     friendships: all(collection(db, 'friendships'), where('memberIds', 'array-contains', me.uid)),
     sent: all(collection(db, 'recommendations'), where('fromId', '==', me.uid)),
     received: all(collection(db, 'recommendations'), where('toId', '==', me.uid)),
+    archivedNotes: all(collection(db, 'archivedNotes'), where('fromId', '==', me.uid)),
     reports: all(collection(db, 'reports')),
   };
   const readable = {};
@@ -128,7 +133,8 @@ test.each([
   const other = await arrange();
   expect(await readableBy(other)).toStrictEqual({});
   expect(JSON.stringify(await ownContacts(other))).not.toMatch(/Wilhelmina|tt\d{7}/);
-  expect(await call(other, 'overlap', { imdbIds: [SAVED] })).toEqual({});
+  expect(await call(other, 'countOverlap', { friendIds: [me.uid], imdbIds: [SAVED] })).toEqual({});
+  expect(await outcomeOf(call(other, 'getLists', { uid: me.uid }))).toBe('not-friends');
 });
 
 test('a signed-out client reads nothing of mine, and finds nobody', async () => {
@@ -144,15 +150,17 @@ test('a friend reads Watching and watchlists and nothing else, until unfriended'
     watching: [{ imdbId: WATCHING, season: 2, episode: 4 }],
     watchlist: SAVED,
   });
-  expect(await remote.listsOf(me.uid)).toMatchObject([{ name: 'Rainy Sundays', imdbIds: [SAVED] }]);
+  const lists = await call(other, 'getLists', { uid: me.uid });
+  expect(lists).toMatchObject([{ name: 'Rainy Sundays', imdbIds: [SAVED] }]);
 
   const readable = await readableBy(other);
-  expect(Object.keys(readable).sort()).toEqual(['lists', 'shelf']);
-  const seen = JSON.stringify([readable, await ownContacts(other)]);
+  expect(Object.keys(readable)).toEqual(['shelf']);
+  const seen = JSON.stringify([readable, lists, await ownContacts(other)]);
   const secrets = [
     'userRating',
     'A private note',
     WATCHED,
+    REMOVED_FROM_LIST,
     'Secret Cinema',
     me.user.email,
     myOtherFriend.authId,

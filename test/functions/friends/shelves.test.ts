@@ -68,7 +68,12 @@ test('titles in common are counted for friends, and for nobody else', async () =
     { imdbId: 'tt0000001', status: 'watched', addedAt: 1 },
   ];
   for (const { authId } of [bob, pending]) await seedShelf(authId, library, server);
-  expect(await call(ann, 'overlap', { imdbIds: [HEAT, ALIEN, 'tt0000001'] })).toEqual({
+  expect(
+    await call(ann, 'countOverlap', {
+      friendIds: [bob.authId, pending.authId],
+      imdbIds: [HEAT, ALIEN, 'tt0000001'],
+    }),
+  ).toEqual({
     [bob.authId]: { watchlist: 1, watching: 1 },
   });
 });
