@@ -1,0 +1,76 @@
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import {
+  countRefusedEdits,
+  groupRefusedLists,
+  retryRefusedEdits,
+  selectRetryableEdits,
+} from '@/domain/policies/refusedChanges';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Sheet } from '../components/sheet/Sheet';
+import { Column } from '../components/Stacks';
+import { Text } from '../components/Text';
+import { useViewer } from '../di/ViewerContext';
+import { useWatchable } from '../hooks/useWatchable';
+import { openPaywall } from '../premium/openPaywall';
+import { useIsPremium } from '../premium/useIsPremium';
+import { describeRefusals } from './describeRefusals';
+import { dismissRefusals } from './refusalReview';
+
+/** Shows what the server refused. Closing it keeps the edits on the device. */
+export function RefusedChangesSheet(): ReactNode {
+  const { store, catalogue } = useViewer();
+  const isPremium = useIsPremium();
+  const refused = useWatchable(store.refused);
+  const cards = useWatchable(catalogue.cards);
+  const accepted = { lists: useWatchable(store.lists), listItems: useWatchable(store.listItems) };
+  // The sheet would cover the paywall that it opens.
+  if (usePathname() === '/paywall') return null;
+
+  const refusedLists = groupRefusedLists(refused, accepted, isPremium);
+  const freeLimit = refusedLists
+    .map(({ blocker }) => blocker)
+    .find((blocker) => blocker === 'lists' || blocker === 'items');
+  const canRetry = countRefusedEdits(selectRetryableEdits(refused, accepted, isPremium)) > 0;
+  const dismiss = (): void => dismissRefusals(refused);
+  const retry = (hasPremium: boolean): void =>
+    retryRefusedEdits(store, store.refused.getState(), hasPremium);
+
+  return (
+    <Sheet
+      title="Some changes weren’t saved"
+      subtitle="They stay on this device until you decide."
+      onClose={dismiss}
+      footer={
+        <>
+          {canRetry && <Button label="Try again" onPress={() => retry(isPremium)} />}
+          {freeLimit && !canRetry && (
+            <Button
+              label="Keep with Premium"
+              onPress={() => openPaywall(freeLimit, () => retry(true))}
+            />
+          )}
+          <Button label="Decide later" kind="secondary" onPress={dismiss} />
+          <Button label="Discard these changes" kind="danger" onPress={store.discardRefused} />
+        </>
+      }
+    >
+      <Column gap="sm">
+        {describeRefusals(refused, refusedLists, cards).map(
+          ({ key, heading, contents, reason }) => (
+            <Card key={key}>
+              <Column gap="xs">
+                <Text variant="button">{heading}</Text>
+                {contents ? <Text>{contents}</Text> : null}
+                <Text variant="caption" tone="muted">
+                  {reason}
+                </Text>
+              </Column>
+            </Card>
+          ),
+        )}
+      </Column>
+    </Sheet>
+  );
+}

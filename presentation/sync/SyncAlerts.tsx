@@ -1,0 +1,26 @@
+import { useEffect, type ReactNode } from 'react';
+import { countRefusedEdits } from '@/domain/policies/refusedChanges';
+import { STORAGE_FULL } from '@/domain/repositories/ViewerStore';
+import { showToast } from '../components/toast/toast';
+import { useViewer } from '../di/ViewerContext';
+import { useSelected, useWatchable } from '../hooks/useWatchable';
+import { deferred } from '../shell/deferred';
+import { dismissedRefusals } from './refusalReview';
+
+const RefusedChangesSheet = deferred(
+  async () => (await import('./RefusedChangesSheet')).RefusedChangesSheet,
+);
+
+/** Reports refused edits and full storage on whichever screen is open. */
+export function SyncAlerts(): ReactNode {
+  const { store } = useViewer();
+  const refused = useWatchable(store.refused);
+  const dismissed = useWatchable(dismissedRefusals);
+  const storageFull = useSelected(store.sync, (sync) => sync.storageFull);
+
+  useEffect(() => {
+    if (storageFull) showToast(STORAGE_FULL, { label: 'OK', onPress: () => undefined });
+  }, [storageFull]);
+
+  return refused !== dismissed && countRefusedEdits(refused) > 0 && <RefusedChangesSheet />;
+}
