@@ -244,9 +244,8 @@ service cloud.firestore {
             && (count <= 100 || hasPremium(uid) || count <= resource.data.items.size());
         }
 
+        // `removed` names every title taken off the list, so friends read lists through a function.
         allow read: if isOwner(uid);
-        allow read: if isFriendOf(uid)
-          && resource.data.deleted == false;
         allow create, update: if isOwnRecord(uid)
           && isList(request.resource.data, id)
           && isRegistered() == !request.resource.data.deleted

@@ -42,7 +42,7 @@ test.each([
   { operator: true },
   { username: 'someone_else' },
   { displayName: 'Someone Else' },
-  { authId: 'friend' },
+  { authId: 'another-uid' },
   { deletionRequestedAt: 1 },
 ])('no client writes %o', async (change) => {
   const onOwnProfile = (caller, uid) => caller.update(`users/${uid}`, edit(change));

@@ -11,8 +11,9 @@ describe.each([
   ...readBy(LIVE_VIEWERS, ['titles', 'services', 'availability', 'trendScores']),
   ...readBy(['owner'], ['users/owner/contacts', 'users/owner/reminders']),
   ...readBy([], ['users/owner/serverState', 'users/owner/reminderChecks', 'users/owner/shared']),
-  ...readBy([], ['friendships', 'usernames', 'reports', 'receipts', 'jobs', 'snapshotShards']),
-  ...readBy([], ['addedLater', 'users/owner/addedLater']),
+  ...readBy([], ['friendships', 'usernames', 'reports', 'receipts', 'jobs', 'jobs/import/leases']),
+  ...readBy([], ['snapshot', 'snapshotShards', 'users/owner/serverState/trends/trendMarks']),
+  ...readBy([], ['users/owner/sync', 'addedLater', 'users/owner/addedLater']),
 ])('$path', ({ path, readers }) => {
   const existing = `${path}/existing`;
   const data = { userId: 'owner', memberIds: ['friend', 'owner'], state: 'accepted' };
@@ -30,6 +31,12 @@ describe.each([
     expect(await whoCan((caller) => caller.update(existing, data))).toEqual([]);
     expect(await whoCan((caller) => caller.delete(existing))).toEqual([]);
   });
+});
+
+test.each(['leaving', 'purged'])('a %s account reads none of its own documents', async (uid) => {
+  for (const path of ['contacts/a', 'reminders/a', 'watchlists/a', 'shared/shelf', 'sync/clock']) {
+    expect(await as(uid).get(`users/${uid}/${path}`)).toBe(false);
+  }
 });
 
 describe('the clock', () => {

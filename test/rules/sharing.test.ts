@@ -15,28 +15,24 @@ beforeEach(() =>
   seed({
     [FRIENDSHIP]: { state: 'accepted' },
     [SHELF]: EMPTY_SHELF,
-    [`${LISTS}/kept`]: { name: 'Kept', deleted: false },
-    [`${LISTS}/gone`]: { deleted: true },
+    [`${LISTS}/sundays`]: { name: 'Sundays', deleted: false },
     'recommendations/first': { fromId: 'friend', toId: 'owner', state: 'unread' },
     'recommendations/second': { fromId: 'owner', toId: 'leaving', state: 'unread' },
   }),
 );
 
-test('accepted friends read the shelf and the lists', async () => {
+test('accepted friends read the shelf', async () => {
   expect(await whoCan((caller) => caller.get(SHELF))).toEqual(OWNER_AND_FRIENDS);
-  expect(await whoCan((caller) => caller.get(`${LISTS}/kept`))).toEqual(OWNER_AND_FRIENDS);
-  expect(await whoCan((caller) => caller.list(LISTS, live))).toEqual(OWNER_AND_FRIENDS);
 });
 
-test('a deleted list is the owner’s alone', async () => {
-  expect(await whoCan((caller) => caller.get(`${LISTS}/gone`))).toEqual(['owner']);
-  expect(await whoCan((caller) => caller.list(LISTS))).toEqual(['owner']);
+test('only the owner reads a list document, which holds its item tombstones', async () => {
+  expect(await whoCan((caller) => caller.get(`${LISTS}/sundays`))).toEqual(['owner']);
+  expect(await whoCan((caller) => caller.list(LISTS, live))).toEqual(['owner']);
 });
 
 test('unfriending cuts access at once', async () => {
   await seed({ [FRIENDSHIP]: null });
   expect(await as('friend').get(SHELF)).toBe(false);
-  expect(await as('friend').list(LISTS, live)).toBe(false);
 });
 
 test.each(['leaving', 'purged'])('a %s account shares nothing', async (uid) => {
