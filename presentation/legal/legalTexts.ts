@@ -31,8 +31,8 @@ export const PRIVACY: LegalText = {
       'On this device, so that it works offline, and in Google’s Firebase. A history file that you import is read on your device: only names, years and ids are sent to be matched. We do not sell your data.',
     'Crash reports':
       'When the app fails, a technical report may go to Sentry. It holds no notes, sign-in tokens or e-mail addresses.',
-    Reports:
-      'When you report someone, we keep both usernames, your reason and the notes that they sent you, so that we can act on it.',
+    'Reports and blocks':
+      'When you report someone, we keep both usernames, your reason and the notes that they sent you, so that we can act on it. When you block someone, the notes between you leave both Inboxes. We keep them only so that a report can quote them, until either account is deleted.',
     'Export and deletion':
       'Settings has a free export of everything, and “Delete my account”. Deletion hides you from others at once and erases your data within 30 days.',
   },

@@ -47,6 +47,7 @@ export function SettingsScreen(): ReactNode {
           <ToggleRow
             icon={plane}
             label="Recommendations"
+            detail="A banner and a badge when a friend sends one"
             on={notifyRecommendations}
             onChange={(on) => change({ notifyRecommendations: on })}
           />
