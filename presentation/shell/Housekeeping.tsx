@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { hideToast } from '../components/toast/toast';
 import { useOnline } from '../hooks/useOnline';
+import { useStoreCatchUp } from '../premium/useCheckout';
 import { loadDeferred } from './deferred';
 
 /** By then the first screen has had the network and the processor to itself. */
@@ -11,6 +12,7 @@ const SETTLED_MS = 1000;
 export function Housekeeping(): null {
   const queries = useQueryClient();
   const online = useOnline();
+  useStoreCatchUp();
 
   useEffect(() => {
     if (!online) return undefined;
