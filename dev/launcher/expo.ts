@@ -62,6 +62,8 @@ export function startDevServer(offset: number, lan: boolean): Promise<Service> {
       ...EXPO_ENV,
       EXPO_PUBLIC_PORT_OFFSET: String(offset),
       BROWSER: 'none',
+      // In development each lazy bundle repeats all of its dependencies, so one bundle loads faster.
+      EXPO_NO_METRO_LAZY: '1',
     },
     readyText: 'Waiting on',
     logFile: path.join(stateDir(offset), 'app.log'),

@@ -1,5 +1,5 @@
 import { expect, test as base, type Page } from '@playwright/test';
-import { PROJECT_ID } from '@/dev/emulators';
+import { storeLogin } from '@/dev/browserLogin';
 import { emulatedServer } from '@/dev/seedRecords';
 import { signUp, type SignedInClient, type SignUpOptions } from '@/dev/testClient';
 
@@ -24,18 +24,7 @@ async function muteLiveReload(page: Page) {
 /** Opens the app as a viewer who signed in on this browser earlier. */
 export async function openAs(page: Page, viewer: SignedInClient, path = '/') {
   await muteLiveReload(page);
-  await page.addInitScript(
-    ([key, user, uid]) => {
-      if (localStorage.getItem(`handed-in/${uid}`)) return;
-      localStorage.setItem(`handed-in/${uid}`, 'once');
-      localStorage.setItem(key, user);
-    },
-    [
-      `firebase:authUser:${PROJECT_ID}:[DEFAULT]`,
-      JSON.stringify({ ...viewer.user.toJSON(), appName: '[DEFAULT]' }),
-      viewer.login.key,
-    ],
-  );
+  await storeLogin(page, viewer);
   await page.goto(path);
 }
 
