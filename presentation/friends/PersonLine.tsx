@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../components/Avatar';
+import { Icon, type Glyph } from '../components/Icon';
 import { Bone, Skeleton } from '../components/Skeleton';
 import { Column, Row } from '../components/Stacks';
 import { Text } from '../components/Text';
@@ -10,15 +11,18 @@ interface Props {
   /** Only a friend has more than a username. */
   person: { username: string; displayName?: string; avatarUrl?: string };
   detail?: string;
+  /** Follows `detail`. */
+  detailIcon?: Glyph;
   avatarSize?: number;
 }
 
 const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexShrink: 1 },
   bone: { paddingVertical: SPACE.md },
 });
 
-export function PersonLine({ person, detail, avatarSize = 40 }: Props): ReactNode {
+export function PersonLine({ person, detail, detailIcon, avatarSize = 40 }: Props): ReactNode {
   const { username, displayName, avatarUrl } = person;
   return (
     <Row gap="md" style={styles.line}>
@@ -28,9 +32,12 @@ export function PersonLine({ person, detail, avatarSize = 40 }: Props): ReactNod
           {displayName ?? `@${username}`}
         </Text>
         {detail ? (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
+          <Row gap="sm">
+            <Text variant="caption" tone="muted" style={styles.detail}>
+              {detail}
+            </Text>
+            {detailIcon && <Icon glyph={detailIcon} size={16} tone="faint" />}
+          </Row>
         ) : null}
       </Column>
     </Row>

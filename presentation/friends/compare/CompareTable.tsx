@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Comparison, Side } from '@/domain/policies/friends/compareWatchlists';
 import { useScrollPadding } from '../../components/Screen';
 import { Row } from '../../components/Stacks';
@@ -14,6 +14,9 @@ import { CompareCell } from './CompareCell';
 
 export const COMPARE_WIDTH = 1040;
 const ROWS_A_PAGE = 60;
+/** At a font scale of 1: the widest heading with its gap, and one digit of a count. */
+const HEADING_WIDTH = 70;
+const DIGIT_WIDTH = 12;
 
 const COLUMNS: { side: Side; heading: string; whenEmpty: string }[] = [
   { side: 'both', heading: 'Both', whenEmpty: 'Nothing in common yet' },
@@ -32,7 +35,8 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.accentSoft,
   },
   row: { flexDirection: 'row' },
-  heading: { paddingTop: SPACE.md, paddingBottom: 10, alignContent: 'flex-start' },
+  heading: { paddingTop: SPACE.md, paddingBottom: 10 },
+  stackedHeading: { flexDirection: 'column', alignItems: 'flex-start' },
   banner: { paddingBottom: SPACE.md },
 }));
 
@@ -47,6 +51,10 @@ export function CompareTable({ comparison }: { comparison: Comparison }): ReactN
   const [rowCount, setRowCount] = useState(ROWS_A_PAGE);
   const longest = Math.max(1, ...COLUMNS.map(({ side }) => comparison[side].length));
   const rows = Array.from({ length: Math.min(longest, rowCount) }, (_, index) => index);
+  const contentWidth = Math.floor(cell.width - 2 * inset);
+  const { fontScale } = useWindowDimensions();
+  const headingWidth = (HEADING_WIDTH + DIGIT_WIDTH * String(longest).length) * fontScale;
+  const headingStyle = [styles.heading, cell, headingWidth > contentWidth && styles.stackedHeading];
   const { cardOf, failed } = useCardLookup(
     COLUMNS.flatMap(({ side }) => comparison[side].slice(0, rowCount)),
   );
@@ -58,7 +66,7 @@ export function CompareTable({ comparison }: { comparison: Comparison }): ReactN
         {imdbId ? (
           <CompareCell
             card={cardOf(imdbId)}
-            width={Math.floor(cell.width - 2 * inset)}
+            width={contentWidth}
             offersSave={side === 'onlyThem'}
           />
         ) : (
@@ -77,7 +85,7 @@ export function CompareTable({ comparison }: { comparison: Comparison }): ReactN
       <View style={[styles.lit, { left: edges.paddingHorizontal, width: cell.width }]} />
       <View role="row" style={[styles.row, edges]}>
         {COLUMNS.map(({ side, heading }) => (
-          <Row key={side} role="columnheader" spread wrap style={[styles.heading, cell]}>
+          <Row key={side} role="columnheader" spread style={headingStyle}>
             <Text variant="chip" tone={side === 'both' ? 'accentText' : 'text'}>
               {heading}
             </Text>

@@ -1,6 +1,9 @@
+import { clamp } from 'es-toolkit/math';
 import shuffle from 'ionicons/dist/svg/shuffle.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TitleCard } from '@/domain/entities/title';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -12,7 +15,7 @@ import { EmptySeat } from '../../drawings/EmptySeat';
 import { SearchBeam } from '../../drawings/SearchBeam';
 import { FilterControls } from '../../filters/FilterControls';
 import { useUrlFilter } from '../../filters/useUrlFilter';
-import { useLayout } from '../../hooks/useLayout';
+import { useBottomInset, useLayout } from '../../hooks/useLayout';
 import { Beam } from '../../pick/Beam';
 import { Spotlight } from '../../pick/Spotlight';
 import { useOpenTitle } from '../../titles/useOpenTitle';
@@ -21,9 +24,12 @@ import { FriendGate, type FriendProps } from '../profile/FriendGate';
 import { usePickTogether, type TogetherModel } from './usePickTogether';
 
 const TITLE = 'Pick together';
+/** The header, filters, facts, Why and buttons together. The cover gets the remaining height. */
+const FIXED_CONTENT_HEIGHT = 470;
 
 const styles = StyleSheet.create({
   body: { paddingTop: SPACE.sm },
+  aboveActions: { paddingBottom: SPACE.sm },
   bones: { alignItems: 'center', gap: SPACE.lg },
   answer: { flexGrow: 1, paddingHorizontal: SPACE.lg },
 });
@@ -65,10 +71,30 @@ function NothingForTwo({ model, onClearFilters }: Props): ReactNode {
   );
 }
 
+function Actions({ card, onAnother }: { card: TitleCard; onAnother: () => void }): ReactNode {
+  const openTitle = useOpenTitle();
+  const paddingBottom = useBottomInset() + SPACE.md;
+  return (
+    <Gutters maxWidth={WIDTH.form} style={{ paddingTop: SPACE.sm, paddingBottom }}>
+      <Row gap="sm" wrap>
+        <Button
+          label="Another"
+          kind="secondary"
+          icon={shuffle}
+          onPress={onAnother}
+          style={styles.answer}
+        />
+        <Button label="Watch this" onPress={() => openTitle(card)} style={styles.answer} />
+      </Row>
+    </Gutters>
+  );
+}
+
 function Outcome({ model, onClearFilters }: Props): ReactNode {
   const { suggestion } = model;
-  const openTitle = useOpenTitle();
-  const coverWidth = Math.round(Math.min(240, Math.max(110, useWindowDimensions().height / 4.8)));
+  const insetHeight = useSafeAreaInsets().top + useBottomInset();
+  const coverHeight = useWindowDimensions().height - insetHeight - FIXED_CONTENT_HEIGHT;
+  const coverWidth = Math.round(clamp(coverHeight / 1.5, 88, 240));
   if (!model.isReady && model.failed) return <FriendsOffline onRetry={model.retry} />;
   if (!model.isReady) {
     return (
@@ -80,36 +106,17 @@ function Outcome({ model, onClearFilters }: Props): ReactNode {
     );
   }
   if (!suggestion) return <NothingForTwo model={model} onClearFilters={onClearFilters} />;
-  return (
-    <>
-      <Spotlight {...suggestion} coverWidth={coverWidth} />
-      <Row gap="sm" wrap>
-        <Button
-          label="Another"
-          kind="secondary"
-          icon={shuffle}
-          onPress={model.another}
-          style={styles.answer}
-        />
-        <Button
-          label="Watch this"
-          onPress={() => openTitle(suggestion.card)}
-          style={styles.answer}
-        />
-      </Row>
-    </>
-  );
+  return <Spotlight {...suggestion} coverWidth={coverWidth} />;
 }
 
 function Together(props: FriendProps): ReactNode {
   const [filter, setFilter] = useUrlFilter();
   const model = usePickTogether(props, filter);
   const { screenWidth } = useLayout();
+  const card = model.isReady ? model.suggestion?.card : undefined;
   return (
     <Screen title={TITLE}>
-      {model.isReady && model.suggestion && (
-        <Beam litId={model.suggestion.card.imdbId} width={screenWidth} />
-      )}
+      {card && <Beam litId={card.imdbId} width={screenWidth} />}
       <BackHeader
         title={TITLE}
         fallback={`/friends/${props.friend.uid}/compare`}
@@ -118,9 +125,13 @@ function Together(props: FriendProps): ReactNode {
       <Gutters maxWidth={WIDTH.form}>
         <FilterControls filter={filter} onChange={setFilter} among={{ cards: model.cards }} />
       </Gutters>
-      <ScrollBody maxWidth={WIDTH.form} contentContainerStyle={styles.body}>
+      <ScrollBody
+        maxWidth={WIDTH.form}
+        contentContainerStyle={[styles.body, card && styles.aboveActions]}
+      >
         <Outcome model={model} onClearFilters={() => setFilter({})} />
       </ScrollBody>
+      {card && <Actions card={card} onAnother={model.another} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import more from 'ionicons/dist/svg/ellipsis-horizontal.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -35,8 +36,12 @@ const STANDINGS: Record<WatchStatus, string> = {
   watched: 'You’ve watched it',
 };
 
+/** The narrowest screen on which both buttons fit beside the cover. */
+const MIN_INLINE_ACTIONS_WIDTH = 384;
+
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md, marginBottom: SPACE.md },
+  card: { gap: SPACE.sm, padding: SPACE.md, marginBottom: SPACE.md },
+  body: { alignItems: 'stretch' },
   cover: { alignSelf: 'flex-start', borderRadius: 10 },
   // The button keeps its whole target without making the line taller.
   more: { margin: -10 },
@@ -94,45 +99,49 @@ export function RecommendationCard({
   card,
   onMenu,
 }: Props & { onMenu: (username: string) => void }): ReactNode {
-  const { from, titleName, note, state } = recommendation;
+  const { from, imdbId, titleName, note, state } = recommendation;
   const openTitle = useOpenTitle();
-  const coverWidth = useLayout().screenWidth < 360 ? 56 : 104;
+  const isCompact = useLayout().screenWidth < MIN_INLINE_ACTIONS_WIDTH;
+  const actions = <Actions recommendation={recommendation} card={card} />;
   return (
     <Card role="article" aria-label={`${titleName}, from ${from.displayName}`} style={styles.card}>
-      <Tappable
-        role="link"
-        aria-label={titleName}
-        onPress={() => card && openTitle(card)}
-        style={styles.cover}
-      >
-        <AwaitedCover card={card} width={coverWidth} />
-      </Tappable>
-      <Column fill gap="xs">
-        <Row gap="sm">
-          <Column fill>
-            <SenderLine recommendation={recommendation} words={firstName(from)} />
-          </Column>
-          {state === 'unread' && (
-            <Text variant="smallBold" tone="accentText">
-              New
-            </Text>
-          )}
-          <IconButton
-            icon={more}
-            label={`Options for @${from.username}`}
-            tone="faint"
-            fill="none"
-            onPress={() => onMenu(from.username)}
-            style={styles.more}
-          />
-        </Row>
-        <Text variant="bodyBold" numberOfLines={2}>
-          {titleName}
-        </Text>
-        {note ? <Text variant="voice">“{note}”</Text> : null}
-        {card && <Facts card={card} />}
-        <Actions recommendation={recommendation} card={card} />
-      </Column>
+      <Row gap="md" style={styles.body}>
+        <Tappable
+          role="link"
+          aria-label={titleName}
+          onPress={() => (card ? openTitle(card) : router.push(`/title/${imdbId}`))}
+          style={styles.cover}
+        >
+          <AwaitedCover card={card} width={isCompact ? 72 : 104} />
+        </Tappable>
+        <Column fill gap="xs">
+          <Row gap="sm">
+            <Column fill>
+              <SenderLine recommendation={recommendation} words={firstName(from)} />
+            </Column>
+            {state === 'unread' && (
+              <Text variant="smallBold" tone="accentText">
+                New
+              </Text>
+            )}
+            <IconButton
+              icon={more}
+              label={`Options for @${from.username}`}
+              tone="faint"
+              fill="none"
+              onPress={() => onMenu(from.username)}
+              style={styles.more}
+            />
+          </Row>
+          <Text variant="bodyBold" numberOfLines={2}>
+            {titleName}
+          </Text>
+          {note ? <Text variant="voice">“{note}”</Text> : null}
+          {card && <Facts card={card} />}
+          {!isCompact && actions}
+        </Column>
+      </Row>
+      {isCompact && actions}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import more from 'ionicons/dist/svg/ellipsis-horizontal.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { friendCalls } from '@/domain/calls/friendCalls';
@@ -27,7 +28,7 @@ interface StrangerProps {
 
 /** Someone who is not a friend. Pressing their name offers Block and Report. */
 export function StrangerRow({ username, detail, onMenu, children }: StrangerProps): ReactNode {
-  const line = <PersonLine person={{ username }} detail={detail} />;
+  const line = <PersonLine person={{ username }} detail={detail} detailIcon={onMenu && more} />;
   return (
     <Row wrap gap="xs" role="group" aria-label={`@${username}`} style={styles.row}>
       {onMenu ? (
@@ -99,7 +100,7 @@ function ContactActions({
   }
 }
 
-const EVENTS = { incoming: 'Asked', outgoing: 'Pending · sent', blocked: 'Blocked' };
+const EVENTS = { incoming: 'Asked', outgoing: 'Sent', blocked: 'Blocked' };
 
 export function ContactRow({
   contact,

@@ -1,4 +1,5 @@
 import { xor } from 'es-toolkit/array';
+import { useEffect, useRef } from 'react';
 import { friendCalls } from '@/domain/calls/friendCalls';
 import { explainFailure } from '@/domain/calls/Refusal';
 import type { Friend } from '@/domain/entities/friendship';
@@ -42,6 +43,19 @@ export function useFriendPicker(
   const recipients =
     chosen.length > 1 ? countOf(chosen.length, 'friend') : first && firstName(first);
 
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  /** An open sheet shows `failure` itself, and a toast would cover its note. */
+  function reportFailure(cause: unknown): void {
+    if (!isMounted.current) showToast(`Not sent. ${explainFailure(cause)}`);
+  }
+
   function confirm(): void {
     onSent();
     showToast(`Recommended to ${recipients}`);
@@ -55,10 +69,7 @@ export function useFriendPicker(
     },
     send() {
       const toIds = chosen.map(({ uid }) => uid);
-      // The sheet explains a failure, but it may have been closed by then.
-      mutateAsync({ ...draft, toIds, imdbId: card.imdbId }).then(confirm, () =>
-        showToast('Not sent. Your note is kept.'),
-      );
+      mutateAsync({ ...draft, toIds, imdbId: card.imdbId }).then(confirm, reportFailure);
     },
     sending: isPending,
     failure: error ? explainFailure(error) : undefined,
