@@ -4,6 +4,7 @@ export type NamedText = [name: string, text: string];
 
 /** What is kept here can be fetched again, so it gives way when anything else needs the room. */
 export const SPARE_FOLDER = 'cards/';
+const EVICTION_BATCH_SIZE = 4;
 
 /** One account's part of the device's storage. Once closed, it takes no more writes. */
 export class AccountStorage {
@@ -24,19 +25,24 @@ export class AccountStorage {
       .map((key) => key.slice(this.root.length));
   }
 
+  readText(name: string): Promise<string | null> {
+    return this.storage.getItem(this.root + name);
+  }
+
   async readFolder(folder: string): Promise<Map<string, string>> {
     const keys = (await this.namesIn(folder)).map((name) => this.root + name);
     const found = keys.length > 0 ? await this.storage.multiGet(keys) : [];
     return new Map(found.map(([key, text]) => [key.slice(this.root.length), text ?? '']));
   }
 
-  /** Rejects if there is no room even without what is spare. */
+  /** Evicts keys of SPARE_FOLDER until `texts` fit. Rejects if they do not fit with none left. */
   async write(texts: NamedText[]): Promise<void> {
     try {
       await this.writeIfRoom(texts);
     } catch {
-      await this.remove(await this.namesIn(SPARE_FOLDER));
-      await this.writeIfRoom(texts);
+      const evictedNames = (await this.namesIn(SPARE_FOLDER)).slice(0, EVICTION_BATCH_SIZE);
+      await this.remove(evictedNames);
+      await (evictedNames.length > 0 ? this.write(texts) : this.writeIfRoom(texts));
     }
   }
 

@@ -1,12 +1,8 @@
 import { range } from 'es-toolkit/math';
+import { hashText } from './hashText';
 
-const SHARD_COUNT = 64;
-
-function shardOf(id: string): number {
-  let hash = 0;
-  for (let at = 0; at < id.length; at += 1) hash = (hash * 31 + id.charCodeAt(at)) % 65_521;
-  return hash % SHARD_COUNT;
-}
+/** A prime, so that every bit of the hash affects the shard index. */
+const SHARD_COUNT = 61;
 
 interface Shard<Value> {
   index: number;
@@ -45,6 +41,6 @@ export class ShardedMap<Value> {
   }
 
   private shardFor(id: string): Shard<Value> {
-    return this.shards[shardOf(id)] as Shard<Value>;
+    return this.shards[hashText(id) % SHARD_COUNT] as Shard<Value>;
   }
 }

@@ -67,6 +67,12 @@ function asDenial(error: FirestoreError): SendOutcome {
   throw error;
 }
 
+/** An id that is not a valid document path has no revision, and must not block the queue. */
+function ignoreInvalidId(error: FirestoreError): Revision[] {
+  if (error.code === 'invalid-argument') return [];
+  throw error;
+}
+
 async function read(profile: DocumentReference, { table, revisions }: Batch): Promise<Revision[]> {
   if (table === 'preferences') return storedRevisions(table, await getDoc(profile));
   const names = new Set(revisions.map(({ id }) => documentOf(profile, table, id).id));
@@ -96,7 +102,7 @@ export function firestoreRemote(live: LiveFirestore, uid: string, lite: Firestor
   return {
     watch: watchChanges(live, uid),
     send: (batch) => inTime(() => write(profile, batch).catch(asDenial)),
-    read: (batch) => inTime(() => read(profile, batch)),
+    read: (batch) => inTime(() => read(profile, batch).catch(ignoreInvalidId)),
     setTimeZone: (timeZone) =>
       inTime(() => updateDoc(profile, { timeZone, syncedAt: serverTimestamp() })),
 

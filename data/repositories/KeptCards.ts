@@ -8,10 +8,26 @@ import { cardsFromText, cardsToText, type KeptCard } from './cardText';
 /** About two million characters in all, which leaves a browser room for the library and its queue. */
 const MAX_SHARD_LENGTH = 34_000;
 
-function textThatFits(kept: KeptCard[]): string {
-  const text = cardsToText(kept);
+function hasUrls({ card }: KeptCard): boolean {
+  return Boolean(card?.posterUrl || card?.offers.some((offer) => offer.url));
+}
+
+/** URLs are most of a card's size. The null version makes the next online start refetch the card. */
+function omitUrls(kept: KeptCard): KeptCard {
+  if (!kept.card || !hasUrls(kept)) return kept;
+  const offers = kept.card.offers.map((offer) => ({ ...offer, url: undefined }));
+  return { ...kept, card: { ...kept.card, posterUrl: undefined, offers }, version: null };
+}
+
+/** To fit MAX_SHARD_LENGTH, omits the URLs of the last cards first, and then the last cards. */
+function serializeShard(cards: KeptCard[]): string {
+  const text = cardsToText(cards);
   if (text.length <= MAX_SHARD_LENGTH) return text;
-  return textThatFits(kept.slice(0, Math.floor((kept.length * MAX_SHARD_LENGTH) / text.length)));
+  const ratio = Math.min(MAX_SHARD_LENGTH / text.length, 0.9);
+  const urlCardCount = cards.map(hasUrls).lastIndexOf(true) + 1;
+  if (urlCardCount === 0) return serializeShard(cards.slice(0, Math.floor(cards.length * ratio)));
+  const startIndex = Math.floor(urlCardCount * ratio);
+  return serializeShard(cards.map((card, index) => (index < startIndex ? card : omitUrls(card))));
 }
 
 /** The cards of saved titles: all in memory, and as many on the device as it has room for. */
@@ -63,7 +79,7 @@ export class KeptCards {
     return this.kept.save(async (changed) => {
       const texts = changed.map(({ index, records }): NamedText => {
         const byNeed = partition([...records.values()], (kept) => !this.givesWayFirst(kept.imdbId));
-        return [SPARE_FOLDER + index, textThatFits(byNeed.flat())];
+        return [SPARE_FOLDER + index, serializeShard(byNeed.flat())];
       });
       await this.storage.writeIfRoom(texts).catch(() => undefined);
     });

@@ -7,16 +7,16 @@ import type { Preferences } from '@/domain/entities/profile';
 import { directorySchema } from '@/domain/entities/service';
 import type { Backend } from '@/domain/repositories/Backend';
 import type { SavedCatalogue } from '@/domain/repositories/SavedCatalogue';
-import type { Tables } from '@/domain/repositories/ViewerStore';
 import type { Watchable } from '@/domain/repositories/Watchable';
 import type { AccountStorage } from '../datasources/AccountStorage';
 import { Chore } from '../datasources/Chore';
 import { parseKept } from '../datasources/parseKept';
 import type { Timers } from '../datasources/Timers';
+import type { LocalTables } from '../sync/openViewerStore';
 import { KeptCards } from './KeptCards';
 
 interface CatalogueParts {
-  store: Tables;
+  store: LocalTables;
   preferences: Watchable<Pick<Preferences, 'country'>>;
   backend: Backend;
   storage: AccountStorage;
@@ -64,28 +64,43 @@ export async function openSavedCatalogue(parts: CatalogueParts): Promise<OpenSav
     kept.take(imdbIds.map((imdbId) => ({ imdbId, card: byId.get(imdbId) ?? null, version })));
   }
 
+  /** A card that a screen supplied has no version, and is valid until the next version check. */
+  function needsCard(imdbId: string, country: string, version: string): boolean {
+    const known = kept.get(imdbId);
+    return known?.version === null ? known.card?.country !== country : known?.version !== version;
+  }
+
+  const upsertedIds = new Set<string>();
+  const staleIds = new Set<string>();
   const saver = new Chore(timers, () => kept.save());
   const refresher = new Chore(timers, async () => {
     const { country } = preferences.getState();
-    const isRecheck = current?.country !== country;
-    if (!current || isRecheck) current = { country, version: await fetchVersion(country) };
+    if (current?.country !== country) {
+      current = { country, version: await fetchVersion(country) };
+      for (const id of savedIds()) if (kept.get(id)?.version !== current.version) staleIds.add(id);
+    }
     const { version } = current;
-    const due = [...savedIds()].filter((imdbId) => {
-      const known = kept.get(imdbId);
-      // A card that a screen has just shown will do until the next look at the catalogue.
-      if (known?.version === null) return isRecheck || known.card?.country !== country;
-      return known?.version !== version;
-    });
+    for (const id of upsertedIds) if (needsCard(id, country, version)) staleIds.add(id);
+    upsertedIds.clear();
     try {
-      for (const some of chunk(due, IDS_A_CALL)) await fetchCards(some, country, version);
+      for (const imdbIds of chunk([...staleIds], IDS_A_CALL)) {
+        await fetchCards(imdbIds, country, version);
+        for (const id of imdbIds) staleIds.delete(id);
+      }
     } finally {
       await saver.run();
     }
   });
 
-  const stops = [...sources, preferences].map((source) =>
-    source.subscribe(() => refresher.runWithin(GATHER_MS)),
-  );
+  function scheduleRefresh(records: { imdbId: string }[]): void {
+    for (const { imdbId } of records) upsertedIds.add(imdbId);
+    refresher.runWithin(GATHER_MS);
+  }
+
+  const stops = [
+    ...sources.map((table) => table.subscribeToUpserts(scheduleRefresh)),
+    preferences.subscribe(() => scheduleRefresh([])),
+  ];
   void refresher.run();
 
   return {

@@ -27,6 +27,7 @@ export class LocalTable<Value extends object = TableValues[TableName]> implement
   readonly queue: EditQueue<Value>;
   private readonly shown = new Map<string, Value>();
   private readonly values = new Derived(() => [...this.shown.values()]);
+  private readonly upsertListeners = new Set<(values: Value[]) => void>();
 
   constructor(
     readonly name: TableName,
@@ -38,7 +39,7 @@ export class LocalTable<Value extends object = TableValues[TableName]> implement
     for (const { records } of this.mirror.revisions.shards) {
       for (const { id, value } of records.values()) if (value) this.shown.set(id, value);
     }
-    for (const id of this.queue.adopt(parts.kept)) this.reconcile(id);
+    for (const id of this.queue.loadSegments(parts.kept)) this.reconcile(id);
   }
 
   readonly getState = this.values.getState;
@@ -52,8 +53,14 @@ export class LocalTable<Value extends object = TableValues[TableName]> implement
 
   readonly removeMany = (ids: readonly string[]): void => this.edit(ids.map((id) => [id, null]));
 
+  /** Reports only the added or changed records, so a listener's cost does not grow with the table. */
+  subscribeToUpserts(listener: (values: Value[]) => void): () => void {
+    this.upsertListeners.add(listener);
+    return () => this.upsertListeners.delete(listener);
+  }
+
   adopt(kept: ReadonlyMap<string, string>): void {
-    this.announce(this.queue.adopt(kept));
+    this.announce(this.queue.loadSegments(kept));
   }
 
   /** Of two versions with one stamp the server keeps the second to arrive, so its word stands. */
@@ -135,7 +142,12 @@ export class LocalTable<Value extends object = TableValues[TableName]> implement
   }
 
   private announce(ids: string[]): void {
-    if (ids.filter((id) => this.reconcile(id)).length > 0) this.values.invalidate();
+    const changedIds = ids.filter((id) => this.reconcile(id));
+    if (changedIds.length > 0) {
+      const upserts = changedIds.flatMap((id) => this.shown.get(id) ?? []) as Value[];
+      for (const listener of this.upsertListeners) listener(upserts);
+      this.values.invalidate();
+    }
     this.parts.onChange();
   }
 }

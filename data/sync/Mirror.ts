@@ -4,7 +4,7 @@ import type { Instant } from '@/domain/entities/primitives';
 import type { AccountStorage, NamedText } from '../datasources/AccountStorage';
 import { parseKept } from '../datasources/parseKept';
 import { ShardedMap } from '../datasources/ShardedMap';
-import { fromText, toText } from './revisionText';
+import { parseRevisions, serializeRevisions } from './revisionText';
 import type { Revision } from './SyncRemote';
 
 const manifestSchema = z.object({ cursor: z.number(), checksums: z.array(z.number()) });
@@ -33,7 +33,7 @@ export class Mirror<Value extends object> {
     this.cursor = this.savedCursor = manifest?.cursor;
     for (const shard of this.revisions.shards) {
       const text = kept.get(folder + shard.index);
-      const found = text ? fromText<Revision<Value>>(text) : [];
+      const found = text ? parseRevisions<Revision<Value>>(text) : [];
       for (const revision of found) shard.records.set(revision.id, revision);
       this.checksums[shard.index] = checksumOf(found);
       if (this.checksums[shard.index] !== manifest?.checksums[shard.index]) this.cursor = undefined;
@@ -47,7 +47,7 @@ export class Mirror<Value extends object> {
       const texts = changed.map(({ index, records }): NamedText => {
         const revisions = [...records.values()];
         checksums[index] = checksumOf(revisions);
-        return [folder + index, toText(revisions)];
+        return [folder + index, serializeRevisions(revisions)];
       });
       await storage.write([...texts, [`${folder}manifest`, JSON.stringify({ cursor, checksums })]]);
       this.savedCursor = cursor;

@@ -16,10 +16,6 @@ const readingSchema = z.object({ offset: z.number().int(), checkedAt: z.number()
 /** A clock that strays this far from elapsed time has been set, or the device has slept. */
 const DRIFT_MS = 2000;
 
-export function likelyTime({ updatedAt, unchecked }: Stamp): Instant {
-  return unchecked ? Math.max(updatedAt, unchecked[0] + unchecked[1]) : updatedAt;
-}
-
 /** The server's time as nearly as this device can tell, whatever its own clock says. */
 export class ServerClock {
   reading: z.infer<typeof readingSchema>;

@@ -31,10 +31,10 @@ export class TableSaver {
   private async save(): Promise<void> {
     const { storage, onOutcome } = this.saving;
     const saveMirrors = (): Promise<boolean> => this.fits(({ mirror }) => mirror.save(storage));
-    this.areEditsStored = await this.fits(({ queue }) => queue.saveGains(storage));
+    this.areEditsStored = await this.fits(({ queue }) => queue.saveUpserts(storage));
     const mirrorsFitted = await saveMirrors();
     // The server has what leaves the queue, so that goes even if the mirror had no room for it.
-    await this.fits(({ queue }) => queue.saveLosses(storage));
+    await this.fits(({ queue }) => queue.saveRemovals(storage));
     const storageFull = !this.areEditsStored || !(mirrorsFitted || (await saveMirrors()));
     onOutcome({ storageFull });
     if (storageFull) throw new Error(STORAGE_FULL);

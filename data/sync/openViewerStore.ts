@@ -9,8 +9,8 @@ import type { AccountStorage } from '../datasources/AccountStorage';
 import { Chore } from '../datasources/Chore';
 import { keepListening } from '../datasources/keepListening';
 import type { Timers } from '../datasources/Timers';
+import { EditSender } from './EditSender';
 import { LocalTable, QUEUE_FOLDER, SYNC_FOLDER, type TableParts } from './LocalTable';
-import { sendEdits } from './sendEdits';
 import { ServerClock } from './ServerClock';
 import type { SyncRemote } from './SyncRemote';
 import { syncStatus } from './syncStatus';
@@ -25,7 +25,9 @@ interface StoreParts {
   newId: () => string;
 }
 
-export interface OpenViewerStore extends ViewerStore {
+export type LocalTables = { [Name in TableName]: LocalTable<TableValues[Name]> };
+
+export interface OpenViewerStore extends Omit<ViewerStore, TableName>, LocalTables {
   /** Takes up what other tabs have queued, and retries at once whatever had failed. */
   wake: () => Promise<void>;
   /** After this, nothing more is written to the device or sent to the server. */
@@ -37,7 +39,7 @@ const CLOCK_NAME = `${SYNC_FOLDER}clock`;
 const PROGRESS_SAVE_MS = 3000;
 
 /** In sending order: a list must arrive before its items, and an import should hold up nothing. */
-function openTables(parts: TableParts): { [Name in TableName]: LocalTable<TableValues[Name]> } {
+function openTables(parts: TableParts): LocalTables {
   return {
     preferences: new LocalTable('preferences', () => PREFERENCES_ID, parts),
     subscriptions: new LocalTable('subscriptions', (plan) => plan.id, parts),
@@ -72,10 +74,11 @@ export async function openViewerStore(parts: StoreParts): Promise<OpenViewerStor
     await saver.run();
   }
 
+  const editSender = new EditSender(tables, { connect, checkClock });
   const sender = new Chore(timers, async () => {
     await saver.whenIdle();
     if (!clock.isChecked) await checkClock();
-    await sendEdits(tables, { connect, checkClock }).finally(() => saver.run());
+    await editSender.sendEdits().finally(() => saver.run());
   });
 
   /** Pulls wait for sends, so that an import is read back once and not after each batch. */

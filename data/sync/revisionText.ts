@@ -1,18 +1,20 @@
+import { hashText } from '../datasources/hashText';
 import { pack, unpack } from '../datasources/packing';
 import type { Revision } from './SyncRemote';
 
-export function toText(revisions: readonly Revision<object>[]): string {
+const addChecksum = (json: string): string => `${hashText(json)}:${json}`;
+
+/** The format is `<hash>:<JSON>`. */
+export function serializeRevisions(revisions: readonly Revision<object>[]): string {
   const values = revisions.map((revision) => revision.value);
-  return JSON.stringify({ stamps: pack(revisions, ['value']), values: pack(values) });
+  return addChecksum(JSON.stringify({ stamps: pack(revisions, ['value']), values: pack(values) }));
 }
 
-/** Text that is damaged holds no revisions. */
-export function fromText<Kept extends Revision<object>>(text: string): Kept[] {
-  try {
-    const { stamps, values } = JSON.parse(text);
-    const unpacked = unpack(values);
-    return unpack<Kept>(stamps).map((kept, row) => Object.assign(kept, { value: unpacked[row] }));
-  } catch {
-    return [];
-  }
+/** Returns no revisions if `text` does not match its checksum. */
+export function parseRevisions<Parsed extends Revision<object>>(text: string): Parsed[] {
+  const json = text.slice(text.indexOf(':') + 1);
+  if (addChecksum(json) !== text) return [];
+  const { stamps, values } = JSON.parse(json);
+  const unpacked = unpack(values);
+  return unpack<Parsed>(stamps).map((stamp, row) => Object.assign(stamp, { value: unpacked[row] }));
 }

@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { countRefusedEdits } from '@/domain/policies/refusedChanges';
 import { STORAGE_FULL } from '@/domain/repositories/ViewerStore';
-import { showToast } from '../components/toast/toast';
+import { showToast, toasts } from '../components/toast/toast';
 import { useViewer } from '../di/ViewerContext';
 import { useSelected, useWatchable } from '../hooks/useWatchable';
 import { deferred } from '../shell/deferred';
@@ -22,5 +22,12 @@ export function SyncAlerts(): ReactNode {
     if (storageFull) showToast(STORAGE_FULL, { label: 'OK', onPress: () => undefined });
   }, [storageFull]);
 
-  return refused !== dismissed && countRefusedEdits(refused) > 0 && <RefusedChangesSheet />;
+  // iOS cannot present a modal beside an open one. Each sheet adds a toast host to the root's.
+  const isAnySheetOpen = useSelected(toasts, ({ hosts }) => hosts.length > 1);
+  const [wasOpen, setWasOpen] = useState(false);
+  const needsReview = refused !== dismissed && countRefusedEdits(refused) > 0;
+  const isOpen = needsReview && (wasOpen || !isAnySheetOpen);
+  if (isOpen !== wasOpen) setWasOpen(isOpen);
+
+  return isOpen && <RefusedChangesSheet />;
 }

@@ -124,5 +124,5 @@ export function rulesProject() {
     await Promise.all([environment.cleanup(), db.terminate()]);
   });
 
-  return { as, seed, whoCan };
+  return { projectId, db, as, seed, whoCan };
 }

@@ -26,13 +26,16 @@ const byArrival = (a: Row, b: Row): number =>
   a.syncedAt - b.syncedAt ||
   Number(a.revision.id > b.revision.id) - Number(a.revision.id < b.revision.id);
 
+const getListId = (itemId = ''): string => splitListItemId(itemId).watchlistId;
+
 /** One viewer's data in memory, under the same stamp and limit rules as firestore.rules. */
 export class ModelServer {
   readonly watchers = new Set<(table: TableName) => void>();
-  isPremium = false;
+  readonly accepted: Revision[] = [];
+  /** Refused for a limit or a deleted list, as opposed to a stale or future timestamp. */
+  readonly refused: Revision[] = [];
   /** Writes that changed a record, so not replays. */
   changes = 0;
-  batches = 0;
   rowsRead = 0;
   private readonly tables = new Map(TABLE_NAMES.map((name) => [name, new Map<string, Row>()]));
 
@@ -49,16 +52,21 @@ export class ModelServer {
 
   /** A write that took a while to commit is filed under the moment at which it began. */
   send({ table, revisions }: Batch, commitMs = 0): SendOutcome {
-    const outcome = this.judge({ table, revisions });
-    if (outcome !== 'stored') return outcome;
-    this.batches += 1;
+    const batch = { table, revisions };
+    const isListGone = this.isListGone(batch);
+    if (!isListGone && !this.hasValidTimestamps(batch)) return 'denied';
+    if (isListGone || this.exceedsFreeLimit(batch)) {
+      this.refused.push(...revisions);
+      return isListGone ? 'listGone' : 'denied';
+    }
+    this.accepted.push(...revisions);
     for (const { id, value, updatedAt } of revisions) {
       if (this.rows(table).get(id)?.revision.updatedAt !== updatedAt) this.changes += 1;
       const revision = JSON.parse(JSON.stringify({ id, value, updatedAt }));
       this.rows(table).set(id, { revision, syncedAt: this.time.now - commitMs });
     }
     for (const watcher of this.watchers) watcher(table);
-    return outcome;
+    return 'stored';
   }
 
   read({ table, revisions }: Batch): Revision[] {
@@ -78,24 +86,29 @@ export class ModelServer {
     return this.tables.get(table) as Map<string, Row>;
   }
 
-  private judge({ table, revisions }: Batch): SendOutcome {
-    const listOf = (id: string): string => splitListItemId(id).watchlistId;
-    const listId = listOf(revisions[0]?.id ?? '');
-    if (table === 'listItems') {
-      const list = this.rows('lists').get(listId)?.revision;
-      if (!list || (!list.value && revisions.some(({ value }) => value))) return 'listGone';
-    }
-    const isStamped = ({ id, updatedAt }: Revision): boolean =>
-      Number.isInteger(updatedAt) &&
-      updatedAt <= this.time.now + STAMP_LEEWAY_MS &&
-      updatedAt >= (this.rows(table).get(id)?.revision.updatedAt ?? 0);
-    if (!revisions.every(isStamped)) return 'denied';
-    if (this.isPremium || (table !== 'lists' && table !== 'listItems')) return 'stored';
+  private isListGone({ table, revisions }: Batch): boolean {
+    if (table !== 'listItems') return false;
+    const list = this.rows('lists').get(getListId(revisions[0]?.id))?.revision;
+    return !list || (!list.value && revisions.some(({ value }) => value));
+  }
 
+  private hasValidTimestamps({ table, revisions }: Batch): boolean {
+    return revisions.every(
+      ({ id, updatedAt }) =>
+        Number.isInteger(updatedAt) &&
+        // Rules cannot iterate over a list's items, so their timestamps have no upper bound.
+        (table === 'listItems' || updatedAt <= this.time.now + STAMP_LEEWAY_MS) &&
+        updatedAt >= (this.rows(table).get(id)?.revision.updatedAt ?? 0),
+    );
+  }
+
+  private exceedsFreeLimit({ table, revisions }: Batch): boolean {
+    if (table !== 'lists' && table !== 'listItems') return false;
+    const listId = getListId(revisions[0]?.id);
     const ids = [...this.values(table).keys()];
-    const held = new Set(table === 'lists' ? ids : ids.filter((id) => listOf(id) === listId));
-    const limit = Math.max(held.size, table === 'lists' ? FREE_LIST_LIMIT : FREE_ITEM_LIMIT);
-    for (const { id, value } of revisions) held[value ? 'add' : 'delete'](id);
-    return held.size > limit ? 'denied' : 'stored';
+    const liveIds = new Set(table === 'lists' ? ids : ids.filter((id) => getListId(id) === listId));
+    const limit = Math.max(liveIds.size, table === 'lists' ? FREE_LIST_LIMIT : FREE_ITEM_LIMIT);
+    for (const { id, value } of revisions) liveIds[value ? 'add' : 'delete'](id);
+    return liveIds.size > limit;
   }
 }

@@ -22,7 +22,7 @@ const edit = fc.record({
   /** The app is killed when this many keys have been written. */
   killedAfter: fc.oneof(
     { weight: 9, arbitrary: fc.constant(undefined) },
-    { weight: 1, arbitrary: fc.nat(2) },
+    { weight: 1, arbitrary: fc.nat(3) },
   ),
 });
 

@@ -29,7 +29,7 @@ function recordsOf({ table, list, titles }: EditEvent, serial: number): [string,
 
 class Playthrough {
   private readonly world = newWorld();
-  private readonly log = new EditLog();
+  private readonly log = new EditLog(this.world.server);
   private readonly apps: SimulatedDevice[] = [];
 
   async play({ devices, steps }: History): Promise<Verdict> {
@@ -55,7 +55,7 @@ class Playthrough {
     await this.world.time.pass(10 * MINUTE_MS);
     return {
       edits: this.log.edits.length,
-      lost: this.log.lostOn(this.world.server),
+      lost: this.log.findLostIds(),
       diverged: [...diverged, ...this.diverged()],
     };
   }
@@ -63,10 +63,9 @@ class Playthrough {
   private async start(app: SimulatedDevice): Promise<void> {
     const { refused } = (await app.start()).store;
     refused.subscribe(() => {
-      // No limit applies to entries, so there is never a fair reason to refuse one.
-      for (const edit of this.log.edits.filter(({ table }) => table !== 'entries')) {
-        const told = refused.getState()[edit.table];
-        edit.mayBeMissing ||= told.some((value) => isEqual(value, edit.value));
+      for (const edit of this.log.edits) {
+        const reportedValues = refused.getState()[edit.table];
+        edit.isReported ||= reportedValues.some((value) => isEqual(value, edit.value));
       }
     });
   }
@@ -81,15 +80,16 @@ class Playthrough {
     const records = recordsOf(event, this.log.edits.length).filter(
       ([id]) => !isRemoval || table.get(id),
     );
-    const mayBeMissing = killedAfter !== undefined;
+    const isInterrupted = killedAfter !== undefined;
+    const acceptedCount = this.world.server.accepted.length;
     for (const [id, record] of records) {
       const value = isRemoval ? undefined : record;
-      this.log.edits.push({ table: event.table, id, value, storage, mayBeMissing });
+      this.log.edits.push({ table: event.table, id, value, storage, acceptedCount, isInterrupted });
     }
     app.writesLeft = killedAfter ?? Infinity;
     if (isRemoval) table.removeMany(records.map(([id]) => id));
     else table.putMany(records.map(([, record]) => record));
-    if (!mayBeMissing) return store.stored();
+    if (!isInterrupted) return store.stored();
     await this.world.time.pass(0);
     await this.start(app);
   }
