@@ -1,8 +1,10 @@
 import { browseCalls } from '@/domain/calls/browseCalls';
 import { cardCalls } from '@/domain/calls/cardCalls';
+import { historyCalls } from '@/domain/calls/historyCalls';
 import { pickCalls } from '@/domain/calls/pickCalls';
 import { searchCalls } from '@/domain/calls/searchCalls';
 import { browseHandlers } from '../browse/browseHandlers';
+import { createHistoryHandlers } from '../history/historyHandlers';
 import { pickHandlers } from '../pick/pickHandlers';
 import { searchHandlers } from '../search/searchHandlers';
 import { viewersOnly } from '../shared/access';
@@ -15,12 +17,13 @@ import { catalogueLoader } from './catalogueLoader';
 export function catalogueEndpoint(server: Server): Endpoint {
   const load = catalogueLoader(server.db);
   return serve(server, {
-    calls: { ...cardCalls, ...browseCalls, ...searchCalls, ...pickCalls },
+    calls: { ...cardCalls, ...browseCalls, ...searchCalls, ...pickCalls, ...historyCalls },
     handlers: {
       ...cardHandlers(load),
       ...browseHandlers(load),
       ...searchHandlers(load),
       ...pickHandlers(load),
+      ...createHistoryHandlers(load),
     },
     access: viewersOnly,
     options: { memory: '2GiB', concurrency: 40 },

@@ -1,0 +1,5 @@
+import { deferred } from '@/presentation/shell/deferred';
+
+export default deferred(
+  async () => (await import('@/presentation/history/historyScreens')).ExportScreen,
+);

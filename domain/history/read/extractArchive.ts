@@ -1,0 +1,66 @@
+import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { Refusal } from '@/domain/calls/Refusal';
+import { assertWithinLimit } from '../historyLimits';
+
+interface Archive {
+  /** The content of each CSV and JSON member, by path. */
+  members: Record<string, Uint8Array>;
+  ignoredFileNames: string[];
+}
+
+const DATA_FILE = /\.(csv|json)$/i;
+const MACOS_METADATA = /(^|\/)(__MACOSX\/|\._)/;
+/** What the viewer deleted on Letterboxd, and likes, which do not say whether a film was seen. */
+const IGNORED_DIRECTORY = /(^|[/\\])(deleted|orphaned|likes)[/\\]/i;
+/** Excel, OpenDocument and Numbers workbooks are ZIP archives with these members. */
+const WORKBOOK_MEMBER = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
+
+export function isArchive(bytes: Uint8Array): boolean {
+  const [first, second, third = 0] = bytes;
+  return first === 0x50 && second === 0x4b && third < 0x09;
+}
+
+/** Sizes are checked from the archive's directory, before any member is inflated. */
+function listMembers(bytes: Uint8Array): UnzipFileInfo[] {
+  const members: UnzipFileInfo[] = [];
+  unzipSync(bytes, {
+    filter(member) {
+      members.push(member);
+      return false;
+    },
+  });
+  return members;
+}
+
+function extractDataFiles(bytes: Uint8Array): Archive {
+  const includedNames = new Set<string>();
+  const ignoredFileNames: string[] = [];
+  let unzippedByteCount = 0;
+  for (const { name, originalSize } of listMembers(bytes)) {
+    if (WORKBOOK_MEMBER.test(name)) {
+      throw new Refusal(
+        'bad-file',
+        'This is a spreadsheet workbook. Save it as “CSV UTF-8” first.',
+      );
+    }
+    if (!DATA_FILE.test(name) || MACOS_METADATA.test(name)) continue;
+    if (IGNORED_DIRECTORY.test(name)) {
+      ignoredFileNames.push(name);
+    } else {
+      includedNames.add(name);
+      unzippedByteCount += originalSize;
+    }
+  }
+  assertWithinLimit('unzippedBytes', unzippedByteCount);
+  const members = unzipSync(bytes, { filter: ({ name }) => includedNames.has(name) });
+  return { members, ignoredFileNames };
+}
+
+export function extractArchive(bytes: Uint8Array): Archive {
+  try {
+    return extractDataFiles(bytes);
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw new Refusal('bad-file', 'The ZIP is damaged or incomplete. Download it again.');
+  }
+}
