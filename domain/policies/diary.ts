@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { MAX_PRIVATE_NOTE_LENGTH, type LibraryEntry } from '@/domain/entities/libraryEntry';
 import type { CalendarDay, Instant } from '@/domain/entities/primitives';
+import { editEntry } from './entryChanges';
 
 /** What a viewer writes about a title, for themselves alone. */
 export interface Diary {
@@ -29,10 +30,9 @@ export function diarySchema(latestDay: CalendarDay, dated: boolean): z.ZodType<D
 export function withDiary(entry: LibraryEntry, diary: Diary, now: Instant): LibraryEntry {
   const watchedOn = diary.watchedOn || undefined;
   const moved = watchedOn !== undefined && watchedOn !== entry.watchedOn;
-  return {
-    ...entry,
+  return editEntry(entry, {
     note: diary.note.trim() || undefined,
     watchedOn,
     finishedAt: moved ? Math.min(now, Date.parse(`${watchedOn}T12:00:00Z`)) : entry.finishedAt,
-  };
+  });
 }

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { withRating, withStatus } from './entryChanges';
+import { withDiary } from './diary';
+import { editEntry, withRating, withStatus } from './entryChanges';
 
 const series = { imdbId: 'tt0903747', type: 'series' } as const;
 const NOW = new Date(2027, 0, 7, 23, 30).getTime();
@@ -21,4 +22,15 @@ it('marks only an untracked title Watched when it is rated', () => {
   expect(withRating(undefined, series, 4, NOW)).toMatchObject({ status: 'watched', userRating: 4 });
   const watching = withStatus(undefined, series, 'watching', NOW);
   expect(withRating(watching, series, 4, NOW).status).toBe('watching');
+});
+
+const importedEntry = { imdbId: series.imdbId, status: 'watchlist', addedAt: 1, imported: true };
+
+it.each([
+  ['status', withStatus(importedEntry, series, 'watched', NOW)],
+  ['rating', withRating(importedEntry, series, 4, NOW)],
+  ['note', withDiary(importedEntry, { watchedOn: '', note: 'With Dad' }, NOW)],
+  ['episode', editEntry(importedEntry, { episode: 2 })],
+])('clears `imported` when the viewer edits the %s', (_, editedEntry) => {
+  expect(editedEntry.imported).toBe(false);
 });

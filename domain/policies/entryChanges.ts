@@ -5,14 +5,19 @@ import { localDay } from './calendar';
 
 type Subject = Pick<TitleFacts, 'imdbId' | 'type'>;
 
+/** Applies an edit by the viewer. It clears `imported`, so later imports leave the entry alone. */
+export function editEntry(entry: LibraryEntry, changes: Partial<LibraryEntry>): LibraryEntry {
+  return { ...entry, ...changes, ...(entry.imported && { imported: false }) };
+}
+
 export function withStatus(
   entry: LibraryEntry | undefined,
   title: Subject,
   status: WatchStatus,
   now: Instant,
 ): LibraryEntry {
-  const next = { imdbId: title.imdbId, addedAt: now, ...entry, status };
-  if (status === entry?.status) return next;
+  if (status === entry?.status) return entry;
+  const next = editEntry(entry ?? { imdbId: title.imdbId, addedAt: now, status }, { status });
   if (status === 'watched') return { ...next, finishedAt: now, watchedOn: localDay(now) };
   if (status === 'watching' && title.type === 'series') {
     return { ...next, season: next.season ?? 1, episode: next.episode ?? 1 };
@@ -28,5 +33,5 @@ export function withRating(
   now: Instant,
 ): LibraryEntry {
   const rated = entry ?? withStatus(undefined, title, 'watched', now);
-  return { ...rated, userRating: stars, importedScore: undefined };
+  return editEntry(rated, { userRating: stars, importedScore: undefined });
 }

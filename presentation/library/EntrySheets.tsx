@@ -12,7 +12,7 @@ import { RateSheet } from '../ratings/RateSheet';
 import { ProgressStepper } from './ProgressStepper';
 import { STATUS_LOOKS } from './statusLooks';
 import { useEntry, useEntryActions } from './useEntryActions';
-import { SHELVES } from './useLibraryParams';
+import { STATUS_TABS } from './useLibraryParams';
 import { NO_DETAILS, useSavedCard } from './useSavedCard';
 
 export interface EntrySheetRequest {
@@ -51,7 +51,7 @@ export function EntrySheets({ imdbId, sheet, onChange }: Props): ReactNode {
       {known && (
         <>
           <ProgressStepper card={card} />
-          {SHELVES.filter((status) => status !== entry?.status).map((status) => (
+          {STATUS_TABS.filter((status) => status !== entry?.status).map((status) => (
             <MenuRow
               key={status}
               icon={STATUS_LOOKS[status].icon}

@@ -1,45 +1,52 @@
 import { router } from 'expo-router';
 import chart from 'ionicons/dist/svg/stats-chart.svg';
 import type { ReactNode } from 'react';
+import { countByStatus } from '@/domain/policies/library/entryFilter';
 import { Chip } from '../components/Chip';
 import { Divider } from '../components/Divider';
 import { Gutters, Screen } from '../components/Screen';
-import { TextTabs, type TextTab } from '../components/TextTabs';
+import { TextTabs } from '../components/TextTabs';
+import { useViewer } from '../di/ViewerContext';
+import { useSelected } from '../hooks/useWatchable';
+import { useWatchableInFocus } from '../hooks/useWatchableInFocus';
 import { ListsIndex } from '../lists/ListsIndex';
 import { TabHeader } from '../shell/TabHeader';
 import { WaitingChanges } from '../sync/WaitingChanges';
-import { Shelf } from './Shelf';
+import { EntryList } from './EntryList';
 import { STATUS_LOOKS } from './statusLooks';
-import { SHELVES, useLibraryParams, type LibraryParams } from './useLibraryParams';
-import { useOpeningShelf } from './useOpeningShelf';
-
-const TABS: TextTab<NonNullable<LibraryParams['tab']>>[] = [
-  ...SHELVES.map((value) => ({ value, label: STATUS_LOOKS[value].label })),
-  { value: 'lists', label: 'Lists' },
-];
+import { useDefaultTab } from './useDefaultTab';
+import { STATUS_TABS, useLibraryParams } from './useLibraryParams';
 
 export function LibraryScreen(): ReactNode {
-  const [params, change] = useLibraryParams();
-  const openingShelf = useOpeningShelf();
-  const tab = params.tab ?? openingShelf;
+  const { store } = useViewer();
+  const [params, changeParams] = useLibraryParams();
+  const counts = countByStatus(useWatchableInFocus(store.entries));
+  const listCount = useSelected(store.lists, (lists) => lists.length);
+  const defaultTab = useDefaultTab(counts);
+  const tab = params.tab ?? defaultTab;
+  const statusTabs = STATUS_TABS.map((value) => ({
+    value,
+    label: STATUS_LOOKS[value].label,
+    count: counts[value],
+  }));
   return (
     <Screen title="Library">
       <Gutters>
         <TabHeader title="Library">
           <Chip label="Your taste" icon={chart} onPress={() => router.push('/library/taste')} />
         </TabHeader>
-        <TextTabs
-          label="Shelves"
-          tabs={TABS}
+        <TextTabs<typeof tab>
+          label="Library"
+          tabs={[...statusTabs, { value: 'lists', label: 'Lists', count: listCount }]}
           value={tab}
-          onChange={(next) => change({ tab: next })}
+          onChange={(next) => changeParams({ tab: next })}
         />
       </Gutters>
       <Divider />
       <Gutters>
         <WaitingChanges />
       </Gutters>
-      {tab === 'lists' ? <ListsIndex /> : <Shelf key={tab} status={tab} />}
+      {tab === 'lists' ? <ListsIndex /> : <EntryList key={tab} status={tab} />}
     </Screen>
   );
 }

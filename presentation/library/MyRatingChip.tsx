@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { ShelfFilter } from '@/domain/policies/library/shelf';
+import type { EntryFilter } from '@/domain/policies/library/entryFilter';
 import { countOf } from '@/domain/policies/wording';
 import { MenuChip } from '../components/MenuChip';
 
-type MyRating = ShelfFilter['myRating'];
+type MyRating = EntryFilter['myRating'];
 
 const RATINGS: MyRating[] = [undefined, 5, 4, 3, 2, 1, 'none'];
 

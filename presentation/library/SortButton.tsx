@@ -2,7 +2,7 @@ import arrows from 'ionicons/dist/svg/swap-vertical-outline.svg';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { WatchStatus } from '@/domain/entities/libraryEntry';
-import type { ShelfSort } from '@/domain/policies/library/shelf';
+import type { EntrySort } from '@/domain/policies/library/entrySorter';
 import { Icon } from '../components/Icon';
 import { MenuRow } from '../components/MenuRow';
 import { Segmented } from '../components/Segmented';
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 
 interface Props {
   status: WatchStatus;
-  sort: ShelfSort;
+  sort: EntrySort;
   reversed: boolean;
   change: ChangeParams;
 }
@@ -36,7 +36,7 @@ export function SortButton({ status, sort, reversed, change }: Props): ReactNode
   const look = SORT_LOOKS[sort];
   const words = reversed ? `${look.label} · ${look.reversed}` : look.label;
 
-  function choose(next: ShelfSort, backwards = false): void {
+  function choose(next: EntrySort, backwards = false): void {
     setChoosing(false);
     change({ sort: next, order: backwards ? 'reversed' : undefined });
   }

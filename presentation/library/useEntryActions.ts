@@ -1,6 +1,6 @@
 import type { LibraryEntry, WatchStatus } from '@/domain/entities/libraryEntry';
 import type { TitleCard } from '@/domain/entities/title';
-import { withRating, withStatus } from '@/domain/policies/entryChanges';
+import { editEntry, withRating, withStatus } from '@/domain/policies/entryChanges';
 import type { Progress } from '@/domain/policies/library/progress';
 import { countOf } from '@/domain/policies/wording';
 import { showUndo } from '../components/toast/toast';
@@ -17,7 +17,7 @@ export function useEntry(imdbId: string): LibraryEntry | undefined {
 
 interface EntryActions {
   setStatus: (card: TitleCard, status: WatchStatus) => void;
-  /** Sets the status with an Undo, for where the title then leaves the screen. */
+  /** Sets the status and offers an Undo. */
   move: (card: TitleCard, status: WatchStatus) => void;
   rate: (card: TitleCard, stars: number | undefined) => void;
   setProgress: (imdbId: string, progress: Progress) => void;
@@ -32,7 +32,7 @@ export function useEntryActions(): EntryActions {
   const { entries } = store;
 
   function save(entry: LibraryEntry, card?: TitleCard): void {
-    if (card && catalogue.cards.getState().get(card.imdbId) !== card) catalogue.remember([card]);
+    if (card) catalogue.remember([card]);
     entries.put(entry);
     ports.device.tap();
   }
@@ -54,7 +54,7 @@ export function useEntryActions(): EntryActions {
       save(withRating(entries.get(card.imdbId), card, stars, store.now()), card),
     setProgress(imdbId, progress) {
       const entry = entries.get(imdbId);
-      if (entry) save({ ...entry, ...progress });
+      if (entry) save(editEntry(entry, progress));
     },
     remove({ imdbId, name }) {
       const entry = entries.get(imdbId);

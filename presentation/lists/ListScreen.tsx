@@ -11,11 +11,11 @@ import { useViewer } from '../di/ViewerContext';
 import { EmptySeat } from '../drawings/EmptySeat';
 import { TornTicket } from '../drawings/TornTicket';
 import { FilterControls } from '../filters/FilterControls';
+import { NoMatches } from '../filters/NoMatches';
 import { useUrlFilter } from '../filters/useUrlFilter';
 import { goBack } from '../hooks/goBack';
 import { useColumn } from '../hooks/useLayout';
 import { useRecord } from '../hooks/useWatchable';
-import { NoMatches } from '../library/NoMatches';
 import { OnceSynced } from '../library/OnceSynced';
 import { useSavedCardMatcher } from '../library/useSavedCardMatcher';
 import { WaitingChanges } from '../sync/WaitingChanges';
@@ -87,7 +87,13 @@ function ListBody({ list }: { list: NamedList }): ReactNode {
             )}
           </Column>
         }
-        empty={items.length > 0 ? <NoMatches onClear={() => setFilter({})} /> : <EmptyList />}
+        empty={
+          items.length > 0 ? (
+            <NoMatches filter={filter} onClear={() => setFilter({})} />
+          ) : (
+            <EmptyList />
+          )
+        }
       />
     </>
   );

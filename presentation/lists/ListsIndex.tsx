@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import addIcon from 'ionicons/dist/svg/add.svg';
 import chevron from 'ionicons/dist/svg/chevron-forward.svg';
@@ -10,6 +9,7 @@ import { Button } from '../components/Button';
 import { Divider } from '../components/Divider';
 import { Icon } from '../components/Icon';
 import { Notice } from '../components/Notice';
+import { RecyclingList } from '../components/RecyclingList';
 import { ScrollBody, useScrollPadding } from '../components/Screen';
 import { Column, Row } from '../components/Stacks';
 import { Tappable } from '../components/Tappable';
@@ -61,7 +61,7 @@ export function ListsIndex(): ReactNode {
   return (
     <>
       {lists.length > 0 ? (
-        <FlashList
+        <RecyclingList
           data={lists}
           keyExtractor={(list) => list.id}
           renderItem={({ item }) => <ListRow list={item} />}

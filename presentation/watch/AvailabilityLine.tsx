@@ -27,7 +27,13 @@ export function useAvailability(card: TitleCard): Answer {
   return { included, words, spoken: included ? `Included with your ${words}` : words };
 }
 
-export function AvailabilityLine({ card, small }: { card: TitleCard; small?: boolean }): ReactNode {
+interface Props {
+  card: TitleCard;
+  small?: boolean;
+  lineCount?: number;
+}
+
+export function AvailabilityLine({ card, small, lineCount = 1 }: Props): ReactNode {
   const { included, words } = useAvailability(card);
   const size = small ? 'small' : 'caption';
   return (
@@ -36,7 +42,7 @@ export function AvailabilityLine({ card, small }: { card: TitleCard; small?: boo
       <Text
         variant={included ? `${size}Bold` : size}
         tone={included ? 'owned' : 'faint'}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         style={styles.words}
       >
         {words}

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
+import type { Offer } from '@/domain/entities/offer';
 import type { CalendarDay } from '@/domain/entities/primitives';
 import type { TitleCard } from '@/domain/entities/title';
 import { shiftDay } from '../calendar';
@@ -19,6 +20,8 @@ export interface News {
   leaving: DatedCard[];
 }
 
+const isDated = (offer: Offer): boolean => Boolean(offer.arrivedOn ?? offer.leavesOn);
+
 /**
  * What came within the viewer's reach, and what is about to leave it. A title that one of their
  * services had all along, or will keep, is neither. Only an import dates an arrival, so adding
@@ -31,7 +34,7 @@ export function newsAmong(cards: readonly TitleCard[], context: WatchContext): N
   const leaving: DatedCard[] = [];
 
   for (const card of cards) {
-    if (card.country !== context.country) continue;
+    if (card.country !== context.country || !card.offers.some(isDated)) continue;
     const included = card.offers.filter((offer) => isIncluded(offer, context));
     const daysIfAllHave = (field: 'arrivedOn' | 'leavesOn'): CalendarDay[] =>
       included.every((offer) => offer[field])

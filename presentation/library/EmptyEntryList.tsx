@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   main: { marginBottom: SPACE.sm },
 });
 
-export function EmptyShelf({ status }: { status: WatchStatus }): ReactNode {
+export function EmptyEntryList({ status }: { status: WatchStatus }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Column gap="lg" style={styles.empty}>

@@ -6,7 +6,7 @@ import type { ChangeParams } from './useLibraryParams';
 const PAUSE_MS = 120;
 const MAX_LENGTH = 100;
 
-export function ShelfSearch({ q = '', change }: { q?: string; change: ChangeParams }): ReactNode {
+export function EntrySearch({ q = '', change }: { q?: string; change: ChangeParams }): ReactNode {
   const [unsent, setUnsent] = useState<string>();
   useEffect(() => {
     if (unsent === undefined) return undefined;

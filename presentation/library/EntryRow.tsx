@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { LibraryEntry } from '@/domain/entities/libraryEntry';
 import type { TitleCard } from '@/domain/entities/title';
 import { formatDayAndYear } from '@/domain/policies/calendar';
-import type { ShelfSort } from '@/domain/policies/library/shelf';
+import type { EntrySort } from '@/domain/policies/library/entrySorter';
 import { countOf, dotted, formatRuntime, titleSummary } from '@/domain/policies/wording';
 import { Chip } from '../components/Chip';
 import { Icon } from '../components/Icon';
@@ -23,7 +23,7 @@ import { WatchingRow } from './WatchingRow';
 const styles = StyleSheet.create({ options: { marginRight: -SPACE.lg } });
 
 /** A row shows the value that it is sorted by. */
-function factsOf({ status, watchedOn }: LibraryEntry, card: TitleCard, sort: ShelfSort): string {
+function factsOf({ status, watchedOn }: LibraryEntry, card: TitleCard, sort: EntrySort): string {
   if (sort === 'rating' && card.rating) return dotted(card.year, `Rated ${card.rating.toFixed(1)}`);
   if (sort === 'runtime' && card.runtimeMin) {
     const each = card.type === 'series' ? ' an episode' : '';
@@ -56,11 +56,11 @@ function RatingChip({ titleName, stars, onPress }: RatingProps): ReactNode {
 
 interface Props {
   entry: LibraryEntry;
-  sort: ShelfSort;
+  sort: EntrySort;
   openSheet: (request: EntrySheetRequest) => void;
 }
 
-export function ShelfRow({ entry, sort, openSheet }: Props): ReactNode {
+export function EntryRow({ entry, sort, openSheet }: Props): ReactNode {
   const { imdbId, status, userRating } = entry;
   const { card, known, open } = useSavedCard(imdbId);
   const { move, remove } = useEntryActions();

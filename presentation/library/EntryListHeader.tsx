@@ -9,9 +9,9 @@ import { SPACE } from '../constants/metrics';
 import { FilterControls } from '../filters/FilterControls';
 import { WatchlistNews } from '../watch/WatchlistNews';
 import { MyRatingChip } from './MyRatingChip';
-import { ShelfSearch } from './ShelfSearch';
+import { EntrySearch } from './EntrySearch';
 import { SortButton } from './SortButton';
-import type { ShelfModel } from './useShelf';
+import type { EntryListModel } from './useEntryList';
 
 const COUNTED_AS: Record<WatchStatus, string> = {
   watching: 'in progress',
@@ -21,8 +21,8 @@ const COUNTED_AS: Record<WatchStatus, string> = {
 
 const styles = StyleSheet.create({ controls: { paddingTop: SPACE.md } });
 
-function countLine({ status, shown, total, narrowed }: ShelfModel): string {
-  const counts = narrowed ? [shown.length, total] : [total];
+function formatCount({ status, matches, totalCount, isFiltered }: EntryListModel): string {
+  const counts = isFiltered ? [matches.length, totalCount] : [totalCount];
   return `${counts.map((count) => count.toLocaleString('en')).join(' of ')} ${COUNTED_AS[status]}`;
 }
 
@@ -38,42 +38,50 @@ function RemovableChip({ label, onRemove }: { label: string; onRemove: () => voi
   );
 }
 
-export function ShelfHeader({ shelf }: { shelf: ShelfModel }): ReactNode {
-  const { status, narrowed, sort, change } = shelf;
-  const { q, myRating, director, watchedYear, order } = shelf.params;
+export function EntryListHeader({ model }: { model: EntryListModel }): ReactNode {
+  const { status, isFiltered, sort, changeParams } = model;
+  const { q, myRating, director, watchedYear, order } = model.params;
   return (
     <View>
       <Column gap="xs" style={styles.controls}>
-        <ShelfSearch q={q} change={change} />
+        <EntrySearch q={q} change={changeParams} />
         <FilterControls
-          filter={shelf.filter}
-          onChange={shelf.setFilter}
-          among={{ cards: shelf.candidates }}
+          filter={model.filter}
+          onChange={model.setFilter}
+          among={{ cards: model.candidates }}
           omit={['hideWatched']}
           leading={
             <>
               {director && (
-                <RemovableChip label={director} onRemove={() => change({ director: undefined })} />
+                <RemovableChip
+                  label={director}
+                  onRemove={() => changeParams({ director: undefined })}
+                />
               )}
               {watchedYear && (
                 <RemovableChip
                   label={`Watched in ${watchedYear}`}
-                  onRemove={() => change({ watchedYear: undefined })}
+                  onRemove={() => changeParams({ watchedYear: undefined })}
                 />
               )}
             </>
           }
           trailing={
-            <MyRatingChip value={myRating} onChange={(next) => change({ myRating: next })} />
+            <MyRatingChip value={myRating} onChange={(next) => changeParams({ myRating: next })} />
           }
         />
       </Column>
-      {status === 'watchlist' && !narrowed && <WatchlistNews />}
+      {status === 'watchlist' && !isFiltered && <WatchlistNews />}
       <Row spread wrap>
         <Text variant="caption" tone="muted" aria-live="polite">
-          {countLine(shelf)}
+          {formatCount(model)}
         </Text>
-        <SortButton status={status} sort={sort} reversed={order === 'reversed'} change={change} />
+        <SortButton
+          status={status}
+          sort={sort}
+          reversed={order === 'reversed'}
+          change={changeParams}
+        />
       </Row>
     </View>
   );
