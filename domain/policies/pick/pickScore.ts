@@ -2,19 +2,22 @@ import type { Genre } from '@/domain/entities/genre';
 import type { TitleCard, TitleFacts } from '@/domain/entities/title';
 import { verdictFor, type WatchContext } from '../whereToWatch';
 
-export interface RatedTitle {
-  title: TitleFacts;
+export interface RatedTitle<Title = TitleFacts> {
+  title: Title;
   stars: number;
 }
 
 const DRAWN_FROM = 10;
 
-export function isLiked({ stars }: RatedTitle): boolean {
+export function isLiked({ stars }: RatedTitle<unknown>): boolean {
   return stars >= 4;
 }
 
 /** The favourite genres, and those of every title given four or five stars. */
-export function likedGenresOf(favourites: readonly Genre[], rated: readonly RatedTitle[]): Genre[] {
+export function likedGenresOf(
+  favourites: readonly Genre[],
+  rated: readonly RatedTitle<Pick<TitleFacts, 'genres'>>[],
+): Genre[] {
   const genres = new Set(favourites);
   for (const { title } of rated.filter(isLiked)) {
     for (const genre of title.genres) genres.add(genre);

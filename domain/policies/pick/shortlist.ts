@@ -1,8 +1,8 @@
 import type { LibraryEntry } from '@/domain/entities/libraryEntry';
 import type { TitleCard } from '@/domain/entities/title';
 
-/** Half as many again as are drawn from, so that the score always has a third to turn away. */
-export const SHORTLIST_SIZE = 15;
+/** Each title beyond the ten drawn from lowers the hit rate, because the score ignores trends. */
+export const SHORTLIST_SIZE = 12;
 
 interface Candidates {
   cards: readonly TitleCard[];

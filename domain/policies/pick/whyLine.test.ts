@@ -17,6 +17,14 @@ test('names the closest title whose stars counted', () => {
   );
 });
 
+test('of equally similar titles, names the one released closest to the pick', () => {
+  const rated = ['1934', '2022'].map((year) => ({
+    title: { ...knivesOut, name: `A film of ${year}`, year },
+    stars: 5,
+  }));
+  expect(why({ rated }, { ...knivesOut, year: '2019' })).toContain('A film of 2022');
+});
+
 test('does not call a genre loved when only a rating earned its points', () => {
   expect(why({ rated: [gave(5, 'Airplane!', 'Comedy')] })).toBe(
     'You gave Airplane! five stars, and you’ve enjoyed comedy.',

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 import type { Genre } from '@/domain/entities/genre';
-import type { TitleCard } from '@/domain/entities/title';
+import { releaseYear, type TitleCard } from '@/domain/entities/title';
 import { genreLikeness, sharePerson } from './likeness';
 import { isLiked, type RatedTitle } from './pickScore';
 
@@ -31,6 +31,8 @@ const SPOKEN_GENRES: Partial<Record<Genre, string>> = {
   Crime: 'crime stories',
 };
 
+const HALF_LIFE_YEARS = 50;
+
 function spokenGenres(card: TitleCard, among: readonly Genre[]): string {
   return card.genres
     .filter((genre) => among.includes(genre))
@@ -40,20 +42,22 @@ function spokenGenres(card: TitleCard, among: readonly Genre[]): string {
 }
 
 /** Of the titles whose stars earned this one points, the one that is most like it. */
-function closestLiked(card: TitleCard, rated: readonly RatedTitle[]): RatedTitle | undefined {
+function findClosestLiked(card: TitleCard, rated: readonly RatedTitle[]): RatedTitle | undefined {
   const counted = rated
     .filter(isLiked)
     .filter(({ title }) => title.genres.some((genre) => card.genres.includes(genre)));
   return maxBy(counted, ({ title, stars }) => {
-    const ties =
+    const sharedTraitCount =
       Number(title.type === card.type) + Number(sharePerson(title.directors, card.directors));
-    return genreLikeness(title.genres, card.genres) * stars * 2 ** ties;
+    const yearGap = Math.abs((releaseYear(title) ?? 0) - (releaseYear(card) ?? 0));
+    const closeness = 2 ** (sharedTraitCount - yearGap / HALF_LIFE_YEARS);
+    return genreLikeness(title.genres, card.genres) * stars * closeness;
   });
 }
 
 /** The two weightiest reasons among the terms of the score that this title really earned. */
 export function whyLine(card: TitleCard, grounds: Grounds): string {
-  const liked = closestLiked(card, grounds.rated);
+  const liked = findClosestLiked(card, grounds.rated);
   const loved = spokenGenres(card, grounds.favouriteGenres);
   const ratedHighly = spokenGenres(card, grounds.likedGenres);
   const reasons = [

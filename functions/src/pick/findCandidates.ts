@@ -2,71 +2,78 @@ import type { CheckedRequestOf, ReplyOf } from '@/domain/calls/call';
 import type { pickCalls } from '@/domain/calls/pickCalls';
 import type { TitleFilter } from '@/domain/entities/titleFilter';
 import { likedGenresOf, type RatedTitle } from '@/domain/policies/pick/pickScore';
-import { SHORTLIST_SIZE } from '@/domain/policies/pick/shortlist';
 import { widenFilter } from '@/domain/policies/pick/widenFilter';
 import { isIncluded } from '@/domain/policies/whereToWatch';
 import type { CatalogueView } from '../catalogue/CatalogueView';
 import type { CatalogueTitle } from '../snapshot/pointer';
+import { getGenreAffinities } from './genreAffinity';
 import { hiddenGemTest } from './hiddenGems';
-import { Leaders } from './Leaders';
-import { ageLeaning, genreLeaning } from './leanings';
-import { standingsOf } from './standings';
+import { getPickIndex, type IndexedTitle, type PickIndex } from './pickIndex';
+import { getSegmentAffinities } from './segmentAffinity';
+import { TopK } from './TopK';
 
 type Request = CheckedRequestOf<typeof pickCalls.candidates>;
 type Reply = ReplyOf<typeof pickCalls.candidates>;
+type TitlePredicate = (title: CatalogueTitle) => boolean;
 
-const CANDIDATES_A_CALL = 4 * SHORTLIST_SIZE;
-/** Being already paid for is worth two points of rating. */
-const INCLUDED = 4;
+const PAGE_SIZE = 60;
+/** The multiplier for a title that one of the viewer's services includes. */
+const INCLUDED_BOOST = 5;
 
-function ratedTitles(catalogue: CatalogueView, idsByStars: string[][]): RatedTitle[] {
-  const rated: RatedTitle[] = [];
+function getRatedTitles(
+  { entriesById }: PickIndex,
+  idsByStars: string[][],
+): RatedTitle<IndexedTitle>[] {
+  const rated: RatedTitle<IndexedTitle>[] = [];
   idsByStars.forEach((imdbIds, index) => {
     for (const imdbId of imdbIds) {
-      const title = catalogue.byId.get(imdbId);
+      const title = entriesById.get(imdbId);
       if (title) rated.push({ title, stars: index + 1 });
     }
   });
   return rated;
 }
 
-/** A title's appeal is its buzz and renown, times this viewer's leanings and services. */
+/** Ranks the eligible titles by trend and votes, weighted by the viewer's affinities and services. */
 export function findCandidates(catalogue: CatalogueView, request: Request): Reply {
   const { context, favouriteGenres } = request;
-  const rated = ratedTitles(catalogue, request.idsByStars);
+  const index = getPickIndex(catalogue);
+  const rated = getRatedTitles(index, request.idsByStars);
   const likedGenres = likedGenresOf(favouriteGenres, rated);
-  const { standings, mixes } = standingsOf(catalogue);
-  const byMix = mixes.map(genreLeaning({ favouriteGenres, likedGenres, rated }));
-  const byAge = ageLeaning(rated, catalogue.titles, parseInt(context.today, 10));
+  const genreAffinities = getGenreAffinities(index, { favouriteGenres, likedGenres, rated });
+  const currentYear = parseInt(context.today, 10);
+  const { ageAndType, voteCount } = getSegmentAffinities(index, rated, currentYear);
 
-  const excluded = new Set(request.excludedIds.concat(...request.idsByStars));
-  const inSource = request.hiddenGems ? hiddenGemTest(catalogue.titles) : () => true;
-  const admitting = (filter: TitleFilter): ((title: CatalogueTitle) => boolean) => {
+  const excludedIds = new Set(request.excludedIds.concat(...request.idsByStars));
+  const isInSource = request.hiddenGems ? hiddenGemTest(catalogue.titles) : () => true;
+  function createEligibilityTest(filter: TitleFilter): TitlePredicate {
     const matches = catalogue.matcher(filter, context);
-    return (title) => inSource(title) && matches(title) && !excluded.has(title.imdbId);
-  };
-
-  const admits = admitting(request.filter);
-  const leaders = new Leaders<CatalogueTitle>(CANDIDATES_A_CALL + 1);
-  for (const { title, mix, year, buzz, renown } of standings) {
-    const taste = byMix[mix] ?? 1;
-    // People try this week's hit outside their taste, and seldom an old title: there it counts twice.
-    const appeal = (buzz + renown * taste) * taste * byAge(year);
-    if (appeal * INCLUDED <= leaders.bar || !admits(title)) continue;
-    const included = catalogue.offersOf(title).some((offer) => isIncluded(offer, context));
-    leaders.offer(title, included ? appeal * INCLUDED : appeal);
+    return (title) => isInSource(title) && matches(title) && !excludedIds.has(title.imdbId);
   }
 
-  const found = leaders.items;
-  const hasMore = found.length > CANDIDATES_A_CALL;
-  const findsOthers = (filter: TitleFilter): boolean => {
-    const alsoAdmits = admitting(filter);
-    return catalogue.titles.some((title) => alsoAdmits(title) && !found.includes(title));
-  };
+  const isEligible = createEligibilityTest(request.filter);
+  const top = new TopK<CatalogueTitle>(PAGE_SIZE + 1);
+  for (const { title, genreSetIndex, segmentIndex, trendScore, voteScore } of index.entries) {
+    const genreAffinity = genreAffinities[genreSetIndex] ?? 1;
+    // Viewers try a trending title outside their taste, but seldom one from the back catalogue.
+    const backCatalogueScore = voteScore * genreAffinity ** 2 * (voteCount[segmentIndex] ?? 1);
+    const score =
+      (trendScore + backCatalogueScore) * genreAffinity * (ageAndType[segmentIndex] ?? 1);
+    if (score * INCLUDED_BOOST <= top.threshold || !isEligible(title)) continue;
+    const included = catalogue.offersOf(title).some((offer) => isIncluded(offer, context));
+    top.add(title, included ? score * INCLUDED_BOOST : score);
+  }
+
+  const found = top.items;
+  const hasMore = found.length > PAGE_SIZE;
+  function hasOtherMatches(filter: TitleFilter): boolean {
+    const isMatch = createEligibilityTest(filter);
+    return catalogue.titles.some((title) => isMatch(title) && !found.includes(title));
+  }
   return {
-    cards: found.slice(0, CANDIDATES_A_CALL).map(catalogue.cardOf),
+    cards: found.slice(0, PAGE_SIZE).map(catalogue.cardOf),
     hasMore,
     likedGenres,
-    widerFilter: hasMore ? undefined : widenFilter(request.filter, findsOthers),
+    widerFilter: hasMore ? undefined : widenFilter(request.filter, hasOtherMatches),
   };
 }

@@ -1,22 +1,32 @@
 import { partition } from 'es-toolkit';
-import { releaseYear, type TitleCard } from '@/domain/entities/title';
+import type { TitleCard } from '@/domain/entities/title';
 import { genreLikeness, sharePerson } from '@/domain/policies/pick/likeness';
 import { isIncluded, type WatchContext } from '@/domain/policies/whereToWatch';
 import type { CatalogueView } from '../catalogue/CatalogueView';
 import type { CatalogueTitle } from '../snapshot/pointer';
-import { Leaders } from './Leaders';
-import { standingsOf } from './standings';
+import { getFranchiseKey, hasFranchiseKey } from './franchise';
+import { getPickIndex, getSegment, type Segment } from './pickIndex';
+import { TopK } from './TopK';
 
-const SHOWN = 12;
-/** Services reorder only the closest titles, so nothing unlike gets in by being included. */
-const CONSIDERED = 18;
-/** What a shared director or actor adds to a likeness of genres that runs from 0 to 1. */
-const SHARED = { director: 0.5, actor: 0.25 };
-/** A title half as alike must be a thousand times as renowned. */
-const STRICTNESS = 10;
-const OTHER_TYPE = 0.01;
-const YEARS_TO_HALVE = 10;
+const RESULT_COUNT = 12;
+/** Services reorder only this many titles, so that being included admits nothing dissimilar. */
+const CANDIDATE_COUNT = 18;
+/** Added to the genre similarity, which runs from 0 to 1. */
+const BONUS = { franchise: 0.75, director: 0.5, actor: 0.25 };
+/** A title half as similar needs about 250 times the votes. */
+const SIMILARITY_EXPONENT = 8;
+const OTHER_TYPE_PENALTY = 0.01;
+const HALF_LIFE_YEARS = 5;
+const UNKNOWN_YEAR_GAP = 20;
 
+/** Halves with each `HALF_LIFE_YEARS` and with each vote bucket between the two segments. */
+function getSegmentSimilarity(a: Segment, b: Segment): number {
+  const yearGap = a.year && b.year ? Math.abs(a.year - b.year) : UNKNOWN_YEAR_GAP;
+  const distance = yearGap / HALF_LIFE_YEARS + Math.abs(a.voteBucket - b.voteBucket);
+  return 0.5 ** distance * (a.type === b.type ? 1 : OTHER_TYPE_PENALTY);
+}
+
+/** The titles most similar to `imdbId`, with those included in the viewer's services first. */
 export function findSimilar(
   catalogue: CatalogueView,
   imdbId: string,
@@ -24,26 +34,32 @@ export function findSimilar(
 ): TitleCard[] {
   const subject = catalogue.byId.get(imdbId);
   if (!subject) return [];
-  const subjectYear = releaseYear(subject);
-  const { standings, mixes } = standingsOf(catalogue);
-  const byMix = mixes.map((genres) => genreLikeness(subject.genres, genres));
-  const atMost = byMix.map((alike) => (alike + SHARED.director + SHARED.actor) ** STRICTNESS);
+  const { entries, genreSets, segments } = getPickIndex(catalogue);
+  const subjectSegment = getSegment(subject);
+  const segmentWeights = segments.map((segment) => getSegmentSimilarity(subjectSegment, segment));
+  const genreSimilarities = genreSets.map(({ genres }) => genreLikeness(subject.genres, genres));
+  const maxSimilarityWeights = genreSimilarities.map(
+    (similarity) => (similarity + BONUS.franchise) ** SIMILARITY_EXPONENT,
+  );
+  const franchiseKey = getFranchiseKey(subject.name);
 
-  const leaders = new Leaders<CatalogueTitle>(CONSIDERED);
-  for (const { title, mix, year, renown } of standings) {
-    if (renown * (atMost[mix] ?? 0) <= leaders.bar || title === subject) continue;
-    const likeness =
-      (byMix[mix] ?? 0) +
-      (sharePerson(subject.directors, title.directors) ? SHARED.director : 0) +
-      (sharePerson(subject.cast, title.cast) ? SHARED.actor : 0);
-    const yearsApart = year && subjectYear ? Math.abs(year - subjectYear) : YEARS_TO_HALVE;
-    const nearness =
-      0.5 ** (yearsApart / YEARS_TO_HALVE) * (title.type === subject.type ? 1 : OTHER_TYPE);
-    leaders.offer(title, renown * likeness ** STRICTNESS * nearness);
+  const getBonus = (title: CatalogueTitle): number => {
+    if (hasFranchiseKey(title.name, franchiseKey)) return BONUS.franchise;
+    if (sharePerson(subject.directors, title.directors)) return BONUS.director;
+    return sharePerson(subject.cast, title.cast) ? BONUS.actor : 0;
+  };
+
+  const top = new TopK<CatalogueTitle>(CANDIDATE_COUNT);
+  for (const { title, genreSetIndex, segmentIndex, voteScore } of entries) {
+    const baseScore = voteScore * (segmentWeights[segmentIndex] ?? 0);
+    const maxScore = baseScore * (maxSimilarityWeights[genreSetIndex] ?? 0);
+    if (maxScore <= top.threshold || title === subject) continue;
+    const similarity = (genreSimilarities[genreSetIndex] ?? 0) + getBonus(title);
+    top.add(title, baseScore * similarity ** SIMILARITY_EXPONENT);
   }
 
-  const cards = leaders.items.map(catalogue.cardOf);
+  const cards = top.items.map(catalogue.cardOf);
   return partition(cards, (card) => card.offers.some((offer) => isIncluded(offer, context)))
     .flat()
-    .slice(0, SHOWN);
+    .slice(0, RESULT_COUNT);
 }
