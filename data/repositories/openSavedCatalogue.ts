@@ -97,6 +97,11 @@ export async function openSavedCatalogue(parts: CatalogueParts): Promise<OpenSav
     refresher.runWithin(GATHER_MS);
   }
 
+  function refreshCards(): void {
+    current = undefined;
+    void refresher.run();
+  }
+
   const stops = [
     ...sources.map((table) => table.subscribeToUpserts(scheduleRefresh)),
     preferences.subscribe(() => scheduleRefresh([])),
@@ -107,6 +112,7 @@ export async function openSavedCatalogue(parts: CatalogueParts): Promise<OpenSav
     directory,
     cards: kept.cards,
     unknownIds: kept.unknownIds,
+    refresh: refreshCards,
     remember(cards) {
       const missing = cards.filter(({ imdbId }) => !kept.get(imdbId)?.card);
       kept.take(missing.map((card) => ({ imdbId: card.imdbId, card, version: null })));
@@ -117,8 +123,7 @@ export async function openSavedCatalogue(parts: CatalogueParts): Promise<OpenSav
       const missing = [...savedIds()].filter((imdbId) => !kept.get(imdbId));
       if (missing.length > 0) await kept.load(new Set(missing));
       await kept.noticeEvictions();
-      current = undefined;
-      void refresher.run();
+      refreshCards();
     },
     close() {
       for (const stop of stops) stop();

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { countRefusedEdits } from '@/domain/policies/refusedChanges';
 import type { RefusedEdits, SyncState, ViewerStore } from '@/domain/repositories/ViewerStore';
 import type { LocalTable } from './LocalTable';
 
@@ -34,6 +35,8 @@ export function syncStatus(tables: LocalTable[], isCurrent: () => boolean): Sync
     update(change) {
       const state = { ...sync.getState(), ...progress(), current: isCurrent(), ...change };
       if (!shallow(state, sync.getState())) sync.setState(state);
+      const hasRefusedEdits = tables.some(({ queue }) => queue.refused.size > 0);
+      if (!hasRefusedEdits && countRefusedEdits(refused.getState()) === 0) return;
       const [before, after] = [refused.getState(), refusals()];
       if (tables.some(({ name }) => !shallow(before[name], after[name]))) refused.setState(after);
     },

@@ -11,4 +11,6 @@ export interface SavedCatalogue {
   unknownIds: Watchable<ReadonlySet<string>>;
   /** Call before saving a title, so that its row paints without a round trip. */
   remember: (cards: readonly TitleCard[]) => void;
+  /** Checks the catalogue's version, and refetches the cards that are older. */
+  refresh: () => void;
 }

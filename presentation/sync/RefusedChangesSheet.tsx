@@ -7,9 +7,9 @@ import {
   selectRetryableEdits,
 } from '@/domain/policies/refusedChanges';
 import { Button } from '../components/Button';
-import { Card } from '../components/Card';
+import { Divider } from '../components/Divider';
 import { Sheet } from '../components/sheet/Sheet';
-import { Column } from '../components/Stacks';
+import { Column, Row } from '../components/Stacks';
 import { Text } from '../components/Text';
 import { useViewer } from '../di/ViewerContext';
 import { useWatchable } from '../hooks/useWatchable';
@@ -29,6 +29,7 @@ export function RefusedChangesSheet(): ReactNode {
   if (usePathname() === '/paywall') return null;
 
   const refusedLists = groupRefusedLists(refused, accepted, isPremium);
+  const descriptions = describeRefusals(refused, refusedLists, cards);
   const freeLimit = refusedLists
     .map(({ blocker }) => blocker)
     .find((blocker) => blocker === 'lists' || blocker === 'items');
@@ -39,7 +40,7 @@ export function RefusedChangesSheet(): ReactNode {
 
   return (
     <Sheet
-      title="Some changes weren’t saved"
+      title="Changes not saved"
       subtitle="They stay on this device until you decide."
       onClose={dismiss}
       footer={
@@ -51,25 +52,30 @@ export function RefusedChangesSheet(): ReactNode {
               onPress={() => openPaywall(freeLimit, () => retry(true))}
             />
           )}
-          <Button label="Decide later" kind="secondary" onPress={dismiss} />
-          <Button label="Discard these changes" kind="danger" onPress={store.discardRefused} />
+          <Row gap="sm">
+            <Column fill>
+              <Button label="Decide later" kind="secondary" small onPress={dismiss} />
+            </Column>
+            <Column fill>
+              <Button label="Discard" kind="danger" small onPress={store.discardRefused} />
+            </Column>
+          </Row>
         </>
       }
     >
-      <Column gap="sm">
-        {describeRefusals(refused, refusedLists, cards).map(
-          ({ key, heading, contents, reason }) => (
-            <Card key={key}>
-              <Column gap="xs">
-                <Text variant="button">{heading}</Text>
-                {contents ? <Text>{contents}</Text> : null}
-                <Text variant="caption" tone="muted">
-                  {reason}
-                </Text>
-              </Column>
-            </Card>
-          ),
-        )}
+      <Column gap="md">
+        {descriptions.map(({ key, heading, contents, reason }) => (
+          <Column key={key} gap="sm">
+            <Divider />
+            <Text variant="heading">{heading}</Text>
+            <Text>{reason}</Text>
+            {contents ? (
+              <Text variant="caption" tone="muted">
+                {contents}
+              </Text>
+            ) : null}
+          </Column>
+        ))}
       </Column>
     </Sheet>
   );

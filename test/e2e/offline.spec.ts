@@ -10,7 +10,7 @@ const WATCHLIST = ['Alien', 'Arrival', 'Fleabag'];
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getServerEntry = ({ uid }, name) => storedAt(`users/${uid}/libraryEntries/${idOf(name)}`);
-const getRefusalSheet = (page: Page) => page.getByRole('dialog', { name: /weren’t saved/ });
+const getRefusalSheet = (page: Page) => page.getByRole('dialog', { name: 'Changes not saved' });
 
 async function getServerLists({ uid }) {
   const { docs } = await emulatedServer().db.collection(`users/${uid}/watchlists`).get();
@@ -169,8 +169,8 @@ test.describe('when two devices each made a third list', () => {
     await getButton(page, 'Decide later').click();
     await expect(page.getByText('2 changes not saved')).toBeVisible();
     await getButton(page, 'Review').click();
-    await getButton(page, 'Discard these changes').click();
-    await expect(page.getByText('not saved')).toBeHidden();
+    await getButton(page, 'Discard').click();
+    await expect(page.getByText('not saved')).toHaveCount(0);
     expect(await getServerLists(viewer)).toEqual({
       First: [],
       Second: [],

@@ -72,7 +72,7 @@ test('a start with an unchanged catalogue requests no cards', async () => {
 test('a new catalogue version refreshes 3,000 cards in two calls', async () => {
   const { time, backend, catalogue } = await startWithEntries(createImportedEntries(3000));
   backend.version += 1;
-  await catalogue.wake();
+  catalogue.refresh();
   await time.pass(MINUTE_MS);
   expect(backend.cardRequests.map((imdbIds) => imdbIds.length)).toEqual([2000, 1000]);
 });
