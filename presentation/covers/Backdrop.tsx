@@ -10,7 +10,7 @@ type Props = PanoramaFrame & { title: CoverSubject };
 export function Backdrop({ title, width, height, headroom, centred }: Props): ReactElement {
   const artwork = panorama(title, { width, height, headroom, centred });
   return (
-    <View aria-hidden style={{ width, height, backgroundColor: artwork.background }}>
+    <View aria-hidden style={{ width, height }}>
       <ArtworkSvg artwork={artwork} width={width} height={height} />
     </View>
   );

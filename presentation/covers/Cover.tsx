@@ -16,6 +16,7 @@ type Props = {
 
 const MIN_LETTERED_WIDTH = 80;
 const MIN_LARGE_WIDTH = 200;
+const BORDER_WIDTH = 1;
 
 function radiusFor(width: number): number {
   if (width < MIN_LETTERED_WIDTH) return 6;
@@ -25,17 +26,14 @@ function radiusFor(width: number): number {
 /** Decorative: the parent gives the label. The drawn cover stays under any poster image. */
 export function Cover({ title, width, radius, textFree }: Props): ReactElement {
   const height = width * 1.5;
+  const innerWidth = width - 2 * BORDER_WIDTH;
   const borderRadius = radius ?? radiusFor(width);
   const lettered = textFree || width < MIN_LETTERED_WIDTH ? undefined : poster(title);
   const artwork = lettered ?? thumbnail(title);
   return (
-    <View
-      aria-hidden
-      testID="cover"
-      style={[styles.frame, { width, height, borderRadius, backgroundColor: artwork.background }]}
-    >
-      <ArtworkSvg artwork={artwork} width={width} height={height} />
-      {lettered && <CoverLettering lettering={lettered.lettering} coverWidth={width} />}
+    <View aria-hidden testID="cover" style={[styles.frame, { width, height, borderRadius }]}>
+      <ArtworkSvg artwork={artwork} width={innerWidth} height={height - 2 * BORDER_WIDTH} />
+      {lettered && <CoverLettering lettering={lettered.lettering} coverWidth={innerWidth} />}
       {title.posterUrl ? (
         <Image
           source={title.posterUrl}
@@ -46,13 +44,15 @@ export function Cover({ title, width, radius, textFree }: Props): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      <View style={[StyleSheet.absoluteFill, styles.hairline, { borderRadius }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
-  // A mid-tone at 18% lightens a dark cover by 9% and darkens a pale one by 9%, in either theme.
-  hairline: { borderWidth: 1, borderColor: 'rgba(140, 132, 122, 0.18)' },
+  // A mid-tone at 18% lightens a dark screen by 9% and darkens a pale one by 9%.
+  frame: {
+    overflow: 'hidden',
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'rgba(140, 132, 122, 0.18)',
+  },
 });

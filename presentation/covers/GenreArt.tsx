@@ -9,7 +9,7 @@ type Props = { genre: Genre; width: number; height: number };
 export function GenreArt({ genre, width, height }: Props): ReactElement {
   const artwork = genreTile(genre, width, height);
   return (
-    <View aria-hidden style={{ width, height, backgroundColor: artwork.background }}>
+    <View aria-hidden style={{ width, height }}>
       <ArtworkSvg artwork={artwork} width={width} height={height} />
     </View>
   );

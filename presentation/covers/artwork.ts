@@ -10,8 +10,6 @@ export type Artwork = {
   /** Where the centre of the scene's stage lands. */
   stage: { x: number; y: number; scale: number };
   mirrored?: boolean;
-  /** A plain strip over the picture, from `top` to the foot. */
-  band?: { top: number; colour: string };
 };
 
 export type Lettering = {

@@ -5,7 +5,7 @@ import { PALETTES } from './palettes';
 
 const titlesOf = (genres) =>
   range(400).map((index) => ({ imdbId: `tt${2000000 + index}`, name: 'Untitled', genres }));
-const COMIC = ['caper', 'balloons', 'burst', 'valentine', 'creatures', 'prize'];
+const COMIC = ['caper', 'balloons', 'burst', 'valentine', 'creatures', 'prize', 'pulp', 'potion'];
 
 describe('chooseMotif', () => {
   it.each([
@@ -17,6 +17,8 @@ describe('chooseMotif', () => {
     ['United 93', ['Action', 'Drama', 'History']],
     ['A Silent Voice', ['Animation', 'Drama']],
     ['Bridge to Terabithia', ['Drama', 'Family', 'Fantasy']],
+    ['Children of Men', ['Drama', 'Sci-Fi', 'Thriller']],
+    ['The Green Mile', ['Crime', 'Drama', 'Fantasy']],
     ['The Great Dictator', ['Comedy', 'War']],
   ])('never gives a comic motif to a film like %s', (_name, genres) => {
     expect(
@@ -28,6 +30,19 @@ describe('chooseMotif', () => {
 
   it('gives a plain comedy its jokes', () => {
     expect(titlesOf(['Comedy']).map(chooseMotif)).toContain('caper');
+  });
+
+  it('keeps spacecraft from a superhero story', () => {
+    expect(titlesOf(['Action', 'Comedy', 'Sci-Fi']).map(chooseMotif)).not.toContain('orbit');
+  });
+
+  it('prefers spacecraft when the name of a science-fiction title mentions space', () => {
+    const titles = titlesOf(['Action', 'Sci-Fi']).map((title) => ({ ...title, name: 'Star Trek' }));
+    expect(countBy(titles, chooseMotif).orbit).toBeGreaterThan(titles.length / 2);
+  });
+
+  it('keeps modern vehicles from an action drama, which may be a period piece', () => {
+    expect(titlesOf(['Action', 'Drama']).map(chooseMotif)).not.toContain('chase');
   });
 
   it('lets a chosen motif overrule the draw', () => {
@@ -48,6 +63,15 @@ describe('chooseScene', () => {
       expect(Math.max(...Object.values(counts))).toBeLessThan(titles.length / 4);
     },
   );
+
+  it.each([
+    ['Action', 'Crime', 'Drama'],
+    ['Adventure', 'Drama', 'Fantasy'],
+    ['Drama', 'Mystery', 'Thriller'],
+    ['Comedy', 'Drama'],
+  ])('spreads a common genre set over at least 20 scenes (%s, %s)', (...genres) => {
+    expect(new Set(titlesOf(genres).map(chooseScene)).size).toBeGreaterThanOrEqual(20);
+  });
 });
 
 describe('choosePalette', () => {
@@ -56,6 +80,7 @@ describe('choosePalette', () => {
     ['Crime'],
     ['Thriller'],
     ['Film-Noir'],
+    ['Action', 'Comedy', 'Sci-Fi'],
     ['Animation', 'War'],
     ['Animation', 'Horror'],
   ])('keeps pastels from a dark story (%s)', (...genres) => {

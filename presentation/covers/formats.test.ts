@@ -24,8 +24,7 @@ function contrast(...colours) {
   return Math.max(...levels) / Math.min(...levels);
 }
 
-function colourBehindName({ band, background, lettering, shapes }) {
-  if (band) return band.colour;
+function colourBehindName({ background, lettering, shapes }) {
   const floor = shapes.findLast((shape) => /[vV]1400/.test(shape.d));
   return floor && lettering.lines[0].baseline > 200 ? floor.colour : background;
 }

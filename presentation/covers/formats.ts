@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math';
 import type { Artwork, LetteredArtwork } from './artwork';
 import { boundedMemo } from './boundedMemo';
 import { choosePalette, chooseScene } from './choice';
@@ -6,7 +6,8 @@ import type { CoverSubject } from './coverSubject';
 import { chooseLayout, type Layout } from './lettering/layouts';
 import { heightOf, typesetName } from './lettering/typesetting';
 import { lightsDown, type Palette } from './palettes';
-import type { Picture } from './scenes/scene';
+import { ground } from './scenes/geometry';
+import { fill, type Picture } from './scenes/scene';
 import { seededDice } from './seeding';
 
 export const POSTER_FRAME = { width: 200, height: 300 };
@@ -15,6 +16,8 @@ export const STAGE_SIZE = 200;
 const REMEMBERED_TITLES = 600;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 const NAME_ROOM = { top: 92, foot: 78 };
+/** The paperback layout's plain strip under the stage. */
+const NAME_BAND = ground(STAGE_SIZE / 2 - 1);
 /** From the centre of a panorama's subject to its right edge, in stage units. */
 const SUBJECT_INSET = 120;
 
@@ -73,12 +76,11 @@ export const poster = memoiseByTitle((title): LetteredArtwork => {
   return {
     ...POSTER_FRAME,
     background: palette.field,
-    shapes,
+    shapes: layout.banded ? [...shapes, fill(palette.pale, NAME_BAND)] : shapes,
     mirrored,
     stage: layout.atTop
       ? stageUnderName(nameTop + nameHeight, grounded)
       : stageAt(hasFloor ? 101 : 104, 1),
-    band: layout.banded ? { top: STAGE_SIZE, colour: palette.pale } : undefined,
     lettering: {
       lines,
       colour: letteringColour(palette, layout, grounded),

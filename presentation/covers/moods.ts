@@ -13,8 +13,11 @@ const WITHOUT_PASTELS = ANY_PALETTE.filter((palette) => !PASTELS.includes(palett
 const SOMBRE = [charcoal, oxblood, midnight, paper, petrol, forest];
 const WITHOUT_MURK = ANY_PALETTE.filter((palette) => palette !== charcoal && palette !== oxblood);
 
-const COMIC: readonly MotifName[] = ['caper', 'balloons', 'burst', 'valentine', 'creatures'];
-const MENACING: readonly MotifName[] = ['noir', 'vortex', 'target'];
+// prettier-ignore
+const COMIC: readonly MotifName[] = [
+  'caper', 'balloons', 'burst', 'valentine', 'creatures', 'pulp', 'potion',
+];
+const MENACING: readonly MotifName[] = ['noir', 'vortex', 'target', 'slasher'];
 // prettier-ignore
 const DIGNIFIED: readonly MotifName[] = [
   'door', 'front', 'monument', 'peaks', 'profile', 'solitude', 'stairs', 'vigil', 'woods',
@@ -48,5 +51,5 @@ export function moodOf(genres: readonly Genre[]): Mood {
     avoided.push('balloons', 'embrace', 'valentine', 'everyday');
     return { allows, palettes: WITHOUT_PASTELS };
   }
-  return { allows, palettes: ANY_PALETTE };
+  return { allows, palettes: hasAny('Action') ? WITHOUT_PASTELS : ANY_PALETTE };
 }

@@ -1,4 +1,5 @@
-import { clamp, maxBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array';
+import { clamp, sumBy } from 'es-toolkit/math';
 import { arrangements, breakIntoWords, countWordsThatFit, MAX_LINES } from './lineBreaks';
 import { SANS, SYSTEM_BOLD, type Typeface, widthInEms } from './typefaces';
 

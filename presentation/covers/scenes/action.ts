@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math';
 import { pointedStar, stars, walker } from './figures';
 import { bothSides, box, disc, ground, path, type Point, polar, polygon, repeat } from './geometry';
 import { emblem, fill, landscape, type Scene, stroke } from './scene';

@@ -1,4 +1,4 @@
-import { walker } from './figures';
+import { drawSun, walker } from './figures';
 import { bothSides, box, disc, FAR, ground, halfDisc, path, repeat } from './geometry';
 import { fill, landscape, type Scene, stroke } from './scene';
 
@@ -16,7 +16,7 @@ export const skyline: Scene = ({ lead, support, deep, pale }, dice) => {
     }
   });
   return landscape(
-    fill(lead, disc(dice.between(-26, 34), -26, dice.between(52, 62))),
+    fill(lead, drawSun(dice, dice.between(-26, 34), -26, dice.between(52, 62))),
     fill(
       support,
       repeat(9, (index) => box(-102 + index * 30, dice.between(-6, 34), 30.5, 110)),
@@ -96,7 +96,7 @@ export const suspensionBridge: Scene = ({ lead, support, deep, pale }, dice) => 
     (side) => path`M${side * 54 - 5} ${top - 6}h10L${side * 54 + 9} 87h-18Z`,
   );
   return landscape(
-    fill(lead, disc(dice.between(-16, 16), -8, dice.between(62, 76))),
+    fill(lead, drawSun(dice, dice.between(-16, 16), -8, dice.between(62, 76))),
     fill(support, box(-FAR, 62, 2 * FAR, 26)),
     stroke(pale, 3, 'M-30 69H30M-16 78H16'),
     stroke(deep, 2.5, cables + hangers),

@@ -1,5 +1,5 @@
 import type { Dice } from '@/presentation/covers/seeding';
-import { FAR, oval, path, type Point, polar, polygon } from './geometry';
+import { disc, FAR, oval, path, type Point, polar, polygon, repeat } from './geometry';
 
 // prettier-ignore
 const WALKER_OUTLINE: readonly Point[] = [
@@ -45,6 +45,30 @@ export function pointedStar(
       polar(index % 2 ? inner : outer, (index * 180) / points - 90, x, y),
     ),
   );
+}
+
+function drawBandedDisc(x: number, y: number, radius: number): string {
+  const bandCount = 7;
+  const pitch = (2 * radius) / bandCount;
+  const getHalfWidth = (offsetY: number): number => Math.sqrt(radius ** 2 - offsetY ** 2);
+  const arc = path`A${radius} ${radius} 0 0 1 `;
+  return repeat(bandCount, (index) => {
+    const top = (index + 0.08) * pitch - radius;
+    const bottom = top + 0.84 * pitch;
+    const [topHalf, bottomHalf] = [getHalfWidth(top), getHalfWidth(bottom)];
+    return [
+      path`M${x - topHalf} ${y + top}H${x + topHalf}`,
+      path`${x + bottomHalf} ${y + bottom}H${x - bottomHalf}`,
+      path`${x - topHalf} ${y + top}Z`,
+    ].join(arc);
+  });
+}
+
+/** A plain, banded or rayed disc, so that two covers with the same scene still differ. */
+export function drawSun(dice: Dice, x: number, y: number, radius: number): string {
+  const style = dice.pick(['plain', 'plain', 'banded', 'rayed']);
+  if (style === 'banded') return drawBandedDisc(x, y, radius);
+  return style === 'rayed' ? pointedStar(x, y, 20, radius, radius * 0.84) : disc(x, y, radius);
 }
 
 export function bird(x: number, y: number, span: number): string {

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math';
 import { knoll } from './figures';
 import {
   bothSides,

@@ -1,6 +1,6 @@
 import type { Palette } from '@/presentation/covers/palettes';
 import type { Dice } from '@/presentation/covers/seeding';
-import { bird, scallopedSea } from './figures';
+import { bird, drawSun, scallopedSea } from './figures';
 import { box, disc, path } from './geometry';
 import { fill, landscape, type Scene, type Shape } from './scene';
 
@@ -16,7 +16,7 @@ export function waves({ support, deep, pale }: Palette, dice: Dice): Shape[] {
 export const sail: Scene = (palette, dice) => {
   const x = dice.between(-22, 10);
   return landscape(
-    fill(palette.lead, disc(x + 16, 4, 76)),
+    fill(palette.lead, drawSun(dice, x + 16, 4, 76)),
     fill(palette.pale, path`M${x} -62Q${x + 50} -10 ${x + 50} 42H${x}Z`),
     fill(palette.deep, path`M${x - 5} -40V42h-39ZM${x - 50} 48h106l-18 24h-72Z`),
     ...waves(palette, dice),

@@ -1,4 +1,4 @@
-import { knoll, pointedStar, stars, walker } from './figures';
+import { drawSun, knoll, pointedStar, stars, walker } from './figures';
 import { box, disc, FAR, ground, path, repeat } from './geometry';
 import { fill, landscape, type Scene } from './scene';
 
@@ -8,7 +8,7 @@ export const mountains: Scene = ({ lead, support, deep, pale }, dice) => {
   const peak = (peakX: number, peakY: number, spread: number): string =>
     path`M${peakX} ${peakY}L${peakX + spread} 85H${peakX - spread}Z`;
   return landscape(
-    fill(lead, disc(x + dice.between(26, 42), -42, dice.between(36, 46))),
+    fill(lead, drawSun(dice, x + dice.between(26, 42), -42, dice.between(36, 46))),
     fill(
       support,
       peak(-66, dice.between(-14, 8), 72) + peak(88, dice.between(-20, 6), 84) + peak(170, 24, 70),
@@ -21,7 +21,7 @@ export const mountains: Scene = ({ lead, support, deep, pale }, dice) => {
 export const dunes: Scene = ({ lead, support, deep, pale }, dice) => {
   const x = dice.between(-26, 6);
   return landscape(
-    fill(lead, disc(x, -20, dice.between(50, 62))),
+    fill(lead, drawSun(dice, x, -20, dice.between(50, 62))),
     fill(pale, dice.chance(0.6) ? disc(x + 76, -64, 13) : ''),
     fill(support, path`M${x} 26C40 44 60 14 110 4C160 34 200 76 300 86V120H${x - 40}V70Z`),
     fill(
@@ -46,7 +46,7 @@ function pine(x: number, height: number): string {
 
 export const clearing: Scene = ({ lead, support, deep, pale }, dice) =>
   landscape(
-    fill(lead, disc(0, 22, dice.between(70, 82))),
+    fill(lead, drawSun(dice, 0, 22, dice.between(70, 82))),
     fill(pale, disc(0, 50, 36)),
     fill(
       support,
