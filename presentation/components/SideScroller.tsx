@@ -17,8 +17,14 @@ export function SideScroller({ gap = 'sm', children }: Props): ReactNode {
       horizontal
       showsHorizontalScrollIndicator={!isNarrow}
       keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -bleed, flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={{ paddingHorizontal: bleed, gap: SPACE[gap], flexGrow: 1 }}
+      // The vertical padding keeps a chip's focus ring from being clipped.
+      style={{ marginHorizontal: -bleed, marginVertical: -SPACE.xs, flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{
+        paddingHorizontal: bleed,
+        paddingVertical: SPACE.xs,
+        gap: SPACE[gap],
+        flexGrow: 1,
+      }}
     >
       {children}
     </ScrollView>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { HEIGHT, SPACE } from '../constants/metrics';
+import { useLayout } from '../hooks/useLayout';
 import { themedStyles } from '../theme/theme';
 import { Badge } from './Badge';
 import { SideScroller } from './SideScroller';
@@ -11,6 +12,8 @@ export interface TextTab<Value> {
   value: Value;
   label: string;
   badge?: number;
+  /** Number of items in the tab, shown under its label. */
+  count?: number;
 }
 
 interface Props<Value> {
@@ -20,8 +23,15 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+/** From this many tabs, the default gap overflows a phone, so they share its width instead. */
+const MIN_SPREAD_TAB_COUNT = 4;
+const MIN_FULL_SIZE_WIDTH = 375;
+
 const useStyles = themedStyles((colours) => ({
-  list: { flexDirection: 'row', gap: 20 },
+  list: { flexDirection: 'row', gap: SPACE.lg },
+  spreadList: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.sm },
+  labels: { alignItems: 'center' },
+  count: { paddingBottom: SPACE.xs },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -42,9 +52,12 @@ export function TextTabs<Value extends string>({
   onChange,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const { isNarrow, screenWidth } = useLayout();
+  const isSpread = isNarrow && tabs.length >= MIN_SPREAD_TAB_COUNT;
+  const variant = isSpread && screenWidth < MIN_FULL_SIZE_WIDTH ? 'subheading' : 'heading';
   return (
     <SideScroller>
-      <View role="tablist" aria-label={label} style={styles.list}>
+      <View role="tablist" aria-label={label} style={[styles.list, isSpread && styles.spreadList]}>
         {tabs.map((tab) => (
           <Tappable
             key={tab.value}
@@ -53,9 +66,20 @@ export function TextTabs<Value extends string>({
             onPress={() => onChange(tab.value)}
             style={[styles.tab, tab.value === value && styles.chosen]}
           >
-            <Text variant="heading" tone={tab.value === value ? 'text' : 'faint'}>
-              {tab.label}
-            </Text>
+            <View style={styles.labels}>
+              <Text variant={variant} tone={tab.value === value ? 'text' : 'faint'}>
+                {tab.label}
+              </Text>
+              {tab.count !== undefined && (
+                <Text
+                  variant="smallBold"
+                  tone={tab.value === value ? 'accentText' : 'faint'}
+                  style={styles.count}
+                >
+                  {tab.count.toLocaleString('en')}
+                </Text>
+              )}
+            </View>
             <Badge count={tab.badge ?? 0} />
           </Tappable>
         ))}

@@ -30,6 +30,7 @@ export const TYPE = {
   display: serif(32, 36, -0.6),
   title: serif(24, 28, -0.4),
   heading: serif(19, 24, -0.2),
+  subheading: serif(16, 21, -0.2),
   voice: italic(17, 23),
   button: bold(16, 21),
   /** Under 16, Safari zooms the page when a field takes focus. */
