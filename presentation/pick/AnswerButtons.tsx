@@ -111,7 +111,7 @@ export function TakenNote({ answers, small }: { answers: Answers; small: boolean
         <Text variant="voice" style={styles.takenWords}>
           {answers.given === 'watching' ? 'Moved to Watching.' : 'Added to your watchlist.'}
         </Text>
-        <Button kind="link" label="Undo" onPress={answers.takeBack} />
+        <Button kind="link" label="Undo" onPress={answers.undoStatus} />
       </Row>
     </Card>
   );

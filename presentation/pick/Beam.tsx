@@ -16,7 +16,6 @@ const styles = StyleSheet.create({
 interface Props {
   /** The lamp dips whenever this changes. */
   litId: string;
-
   width: number;
 }
 

@@ -5,7 +5,6 @@ import { Gutters, Screen, ScrollBody } from '../components/Screen';
 import { HEIGHT, SPACE } from '../constants/metrics';
 import { useBottomInset, useColumn, useLayout } from '../hooks/useLayout';
 import { RateSheet } from '../ratings/RateSheet';
-import { TabHeader } from '../shell/TabHeader';
 import { Beam } from './Beam';
 import { NothingToPick } from './NothingToPick';
 import { PickControls } from './PickControls';
@@ -47,7 +46,6 @@ export function PickScreen(): ReactNode {
     <Screen title="Pick for Me">
       {answers && <Beam litId={answers.card.imdbId} width={beamWidth} />}
       <Gutters maxWidth={MAX_WIDTH}>
-        <TabHeader title="Tonight’s pick" />
         <PickControls {...model} />
       </Gutters>
       <ScrollBody
@@ -58,7 +56,9 @@ export function PickScreen(): ReactNode {
       >
         {bodyHeight > 0 && <Outcome model={model} plan={plan} />}
       </ScrollBody>
-      {answers?.given === 'watched' && <RateSheet card={answers.card} onClose={answers.another} />}
+      {answers?.given === 'watched' && (
+        <RateSheet card={answers.card} onClose={answers.finishRating} />
+      )}
     </Screen>
   );
 }

@@ -12,9 +12,11 @@ export interface Answers extends Suggestion {
   /** The status that the viewer has just given it. It stays on show until they move on. */
   given: WatchStatus | undefined;
   give: (status: WatchStatus) => void;
-  takeBack: () => void;
+  undoStatus: () => void;
   another: () => void;
   notForMe: () => void;
+  /** Shows the next pick after "Seen it", with an Undo of the status and any rating. */
+  finishRating: () => void;
 }
 
 interface Taken extends Suggestion {
@@ -40,6 +42,17 @@ export function useAnswers(drawn: Suggestion | undefined): {
   const { card, why } = shown;
   const { imdbId } = card;
 
+  function restorePick(): void {
+    session.setState({ heldId: imdbId });
+    moveOn();
+  }
+
+  function undoStatus(): void {
+    if (taken?.before) store.entries.put(taken.before);
+    else store.entries.remove(imdbId);
+    restorePick();
+  }
+
   const answers: Answers = {
     card,
     why,
@@ -48,12 +61,7 @@ export function useAnswers(drawn: Suggestion | undefined): {
       setTaken({ card, why, status, before: store.entries.get(imdbId) });
       setStatus(card, status);
     },
-    takeBack() {
-      if (taken?.before) store.entries.put(taken.before);
-      else store.entries.remove(imdbId);
-      session.setState({ heldId: imdbId });
-      moveOn();
-    },
+    undoStatus,
     another() {
       if (!taken)
         session.setState(({ rejectedIds }) => ({ rejectedIds: [...rejectedIds, imdbId] }));
@@ -66,9 +74,12 @@ export function useAnswers(drawn: Suggestion | undefined): {
       device.tap();
       showUndo(`${card.name} won’t be picked again`, () => {
         store.hiddenTitles.remove(imdbId);
-        session.setState({ heldId: imdbId });
-        moveOn();
+        restorePick();
       });
+    },
+    finishRating() {
+      showUndo(`Marked ${card.name} as watched`, undoStatus);
+      moveOn();
     },
   };
   return { answers, moveOn };

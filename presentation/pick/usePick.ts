@@ -7,6 +7,7 @@ import { pickSessionOf } from './pickSession';
 import { SOURCES, type PickSource, type Pool } from './pool';
 import { useAnswers, type Answers } from './useAnswers';
 import { useCataloguePool } from './useCataloguePool';
+import { useRatedTitles } from './useRatedTitles';
 import { useSuggestion } from './useSuggestion';
 import { useWatchlistPool } from './useWatchlistPool';
 
@@ -33,10 +34,11 @@ export function usePick(): PickModel {
   const rejectedIds = useSelected(session, (state) => state.rejectedIds);
   const turnedDownIds = [...hidden.map(({ imdbId }) => imdbId), ...rejectedIds];
 
+  const rated = useRatedTitles();
   const cataloguePool = useCataloguePool(source, filter, turnedDownIds);
-  const watchlistPool = useWatchlistPool(filter, turnedDownIds);
+  const watchlistPool = useWatchlistPool(filter, turnedDownIds, rated);
   const pool = source === 'watchlist' ? watchlistPool : cataloguePool;
-  const { answers, moveOn } = useAnswers(useSuggestion(pool));
+  const { answers, moveOn } = useAnswers(useSuggestion(pool, rated));
 
   const listed = new Set(
     entries.filter(({ status }) => status === 'watchlist').map(({ imdbId }) => imdbId),

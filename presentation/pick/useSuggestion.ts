@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { titleCalls } from '@/domain/calls/titleCalls';
 import type { TitleCard } from '@/domain/entities/title';
-import { draw, topTen } from '@/domain/policies/pick/pickScore';
+import { draw, topTen, type RatedTitle } from '@/domain/policies/pick/pickScore';
 import { whyLine } from '@/domain/policies/pick/whyLine';
 import { verdictFor } from '@/domain/policies/whereToWatch';
 import { usePorts } from '../di/AppPorts';
@@ -12,7 +12,6 @@ import { useWatchable } from '../hooks/useWatchable';
 import { useWatchContext } from '../watch/WatchContextProvider';
 import { pickSessionOf } from './pickSession';
 import type { Pool } from './pool';
-import { useRatedTitles } from './useRatedTitles';
 
 export interface Suggestion {
   card: TitleCard;
@@ -20,13 +19,15 @@ export interface Suggestion {
 }
 
 /** One title drawn from a pool's top ten, with the reason for it. */
-export function useSuggestion({ shortlist, likedGenres }: Pool): Suggestion | undefined {
+export function useSuggestion(
+  { shortlist, likedGenres }: Pool,
+  rated: readonly RatedTitle[],
+): Suggestion | undefined {
   const { backend } = usePorts();
   const queries = useQueryClient();
   const { store, preferences } = useViewer();
   const { context, serviceOf } = useWatchContext();
   const { favouriteGenres } = useWatchable(preferences);
-  const rated = useRatedTitles();
   const session = pickSessionOf(store);
   const { heldId, roll } = useWatchable(session);
 
