@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { HiddenTitle } from '@/domain/entities/libraryEntry';
@@ -6,6 +5,7 @@ import { BackHeader } from '../components/BackHeader';
 import { Button } from '../components/Button';
 import { Divider } from '../components/Divider';
 import { Notice } from '../components/Notice';
+import { RecyclingList } from '../components/RecyclingList';
 import { Screen, useScrollPadding } from '../components/Screen';
 import { showUndo } from '../components/toast/toast';
 import { useViewer } from '../di/ViewerContext';
@@ -40,7 +40,7 @@ export function HiddenTitlesScreen(): ReactNode {
   return (
     <Screen title="Hidden titles">
       <BackHeader title="Hidden titles" fallback="/settings" />
-      <FlashList
+      <RecyclingList
         data={[...hiddenTitles].sort((a, b) => b.hiddenAt - a.hiddenAt)}
         keyExtractor={(hidden) => hidden.imdbId}
         renderItem={({ item }) => <HiddenRow hidden={item} />}

@@ -30,12 +30,12 @@ export function PauseAdvice({ pause }: Pick<Worth, 'pause'>): ReactNode {
     save({ ...plan, status: 'paused' });
   };
   return (
-    <Card look="suggestion">
+    <Card look="suggestion" style={{ gap: SPACE.xs }}>
+      <Text variant="heading" level={2}>
+        {headline}
+      </Text>
       <Row gap="md">
-        <Column fill gap="xs">
-          <Text variant="heading" level={2}>
-            {headline}
-          </Text>
+        <Column fill>
           <Text variant="caption" tone="muted">
             {reason}
           </Text>

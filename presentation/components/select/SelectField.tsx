@@ -76,6 +76,8 @@ export function SelectField({ choices, value, placeholder, onChange, ...field }:
         onChange={(choice: Choice) => onChange(choice.value)}
         accessibilityLabel={`${field.label}: ${chosen?.label ?? placeholder}`}
         placeholder={placeholder}
+        // The default mode detaches the list from its field in landscape.
+        mode="auto"
         search
         autoScroll={false}
         inverted={false}
