@@ -3,6 +3,7 @@ import type { Circle } from './repositories/Circle';
 import type { DeviceStorage } from './repositories/DeviceStorage';
 import type { Connectivity } from './services/Connectivity';
 import type { Device } from './services/Device';
+import type { FileTransfer } from './services/FileTransfer';
 import type { DeviceReminders, LeftReminders } from './services/Reminders';
 import type { Sessions, Viewer } from './services/Sessions';
 
@@ -13,6 +14,7 @@ export interface Ports {
   storage: DeviceStorage;
   connectivity: Connectivity;
   device: Device;
+  fileTransfer: FileTransfer;
   openCircle: (viewer: Viewer) => Circle;
   deviceReminders: DeviceReminders;
   leftReminders: LeftReminders;

@@ -7,6 +7,7 @@ import { deviceReminders } from '../reminders/deviceReminders';
 import { leftReminders } from '../reminders/leftReminders';
 import { functionsBackend } from '../repositories/functionsBackend';
 import { expoDevice } from '../services/expoDevice';
+import { fileTransfer } from '../services/fileTransfer';
 import { networkConnectivity } from '../services/networkConnectivity';
 import { firebaseSessions } from '../session/firebaseSessions';
 
@@ -22,6 +23,7 @@ export function assemblePorts(firebase: FirebaseConnection, notifier?: Notifier)
   return {
     ...basics,
     sessions,
+    fileTransfer,
     openCircle: (viewer) => openCircle(viewer, basics.backend, firebase.database),
     deviceReminders: deviceReminders(sessions.current, basics.storage, notifier),
     leftReminders: leftReminders(sessions.current, firebase),

@@ -17,7 +17,7 @@ export const libraryEntrySchema = z.object({
   /** The day of finishedAt where the viewer was, which no change of time zone moves. */
   watchedOn: calendarDaySchema.optional(),
   note: z.string().max(MAX_PRIVATE_NOTE_LENGTH).optional(),
-  /** Came from a file, so it never counts as a recent add. */
+  /** True while unedited since an import, which trends ignore. Once false, imports skip the entry. */
   imported: z.boolean().optional(),
   /** The file's score out of ten, kept for export until the viewer rates again. */
   importedScore: z.number().min(0).max(10).optional(),

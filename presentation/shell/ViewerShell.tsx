@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FriendsProvider } from '../friends/FriendsProvider';
 import { useLayout } from '../hooks/useLayout';
+import { SyncAlerts } from '../sync/SyncAlerts';
 import { WatchContextProvider } from '../watch/WatchContextProvider';
 import { Housekeeping } from './Housekeeping';
 import { PlainStack } from './PlainStack';
@@ -24,6 +25,7 @@ export function ViewerShell(): ReactNode {
           </View>
         </View>
         <Housekeeping />
+        <SyncAlerts />
       </FriendsProvider>
     </WatchContextProvider>
   );
