@@ -1,5 +1,6 @@
 // Loaded first for its stand-in of expo-linking, which otherwise needs a built app's manifest.
 import 'expo-router/testing-library';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -15,6 +16,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
 jest.mock('expo-network', () => ({
   ...jest.requireActual('expo-network'),
@@ -34,3 +37,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 setUpTests();
+// The first query of a screen waits for Babel to compile it.
+configure({ asyncUtilTimeout: 60_000 });
+
+beforeEach(() => {
+  // The app's stores and timers run for real, so its updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'error');
+});
+
+afterEach(() => {
+  const loggedErrors = console.error.mock.calls;
+  console.error.mockRestore();
+  expect(loggedErrors).toEqual([]);
+});
