@@ -1,7 +1,7 @@
 import add from 'ionicons/dist/svg/add.svg';
 import tick from 'ionicons/dist/svg/checkmark.svg';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { LibraryEntry } from '@/domain/entities/libraryEntry';
 import type { TitleCard } from '@/domain/entities/title';
 import { progressOf, seasonCount, stepEpisode } from '@/domain/policies/library/progress';
@@ -16,6 +16,9 @@ import { useOpenTitle } from '../titles/useOpenTitle';
 import { AvailabilityLine, useAvailability } from '../watch/AvailabilityLine';
 import { SeasonBar } from './SeasonBar';
 import { useEntryActions } from './useEntryActions';
+
+/** Below this window width, divided by the font scale, the name needs the smaller cover and type. */
+const MIN_REGULAR_WIDTH = 360;
 
 const styles = StyleSheet.create({
   body: {
@@ -67,6 +70,8 @@ function NextStep({ entry, card, onFinish }: Props): ReactNode {
 export function WatchingRow({ children, ...props }: Props & { children: ReactNode }): ReactNode {
   const { entry, card } = props;
   const openTitle = useOpenTitle();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
   const { spoken } = useAvailability(card);
   const { season, episode } = progressOf(entry);
   const isSeries = card.type === 'series';
@@ -81,9 +86,9 @@ export function WatchingRow({ children, ...props }: Props & { children: ReactNod
         onPress={() => openTitle(card)}
         style={styles.body}
       >
-        <Cover title={card} width={56} />
+        <Cover title={card} width={isCompact ? 44 : 56} />
         <Column fill>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant={isCompact ? 'button' : 'heading'} numberOfLines={2}>
             {card.name}
           </Text>
           <Row wrap style={styles.facts}>

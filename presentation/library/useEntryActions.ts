@@ -9,6 +9,7 @@ import { useViewer } from '../di/ViewerContext';
 import { useRecord } from '../hooks/useWatchable';
 import { countListsHolding } from '../lists/listContents';
 import { countTowardsReview } from './reviewPrompt';
+import { runWhenEntryLoaded } from './runWhenEntryLoaded';
 import { STATUS_LOOKS } from './statusLooks';
 
 export function useEntry(imdbId: string): LibraryEntry | undefined {
@@ -38,7 +39,9 @@ export function useEntryActions(): EntryActions {
   }
 
   function setStatus(card: TitleCard, status: WatchStatus): void {
-    save(withStatus(entries.get(card.imdbId), card, status, store.now()), card);
+    runWhenEntryLoaded(store, card.imdbId, () =>
+      save(withStatus(entries.get(card.imdbId), card, status, store.now()), card),
+    );
     if (status === 'watched') countTowardsReview(ports, card.imdbId).catch(() => undefined);
   }
 
@@ -51,7 +54,9 @@ export function useEntryActions(): EntryActions {
       if (before) showUndo(message, () => save(before));
     },
     rate: (card, stars) =>
-      save(withRating(entries.get(card.imdbId), card, stars, store.now()), card),
+      runWhenEntryLoaded(store, card.imdbId, () =>
+        save(withRating(entries.get(card.imdbId), card, stars, store.now()), card),
+      ),
     setProgress(imdbId, progress) {
       const entry = entries.get(imdbId);
       if (entry) save(editEntry(entry, progress));

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { NamedList } from '@/domain/entities/namedList';
 import { BackHeader } from '../components/BackHeader';
 import { Button } from '../components/Button';
@@ -29,18 +30,19 @@ const LISTS_INDEX = '/library?tab=lists';
 
 function ListHero({ name, contents }: { name: string; contents: ListContents }): ReactNode {
   const { width } = useColumn();
+  const textWidth = width / useWindowDimensions().fontScale;
   const longestWord = Math.max(...name.split(' ').map((word) => word.length));
-  const roomy = width >= 500 || (width >= 340 && name.length <= 20 && longestWord <= 8);
+  const isLarge = textWidth >= 500 || (textWidth >= 340 && name.length <= 20 && longestWord <= 8);
   return (
     <Row gap="sm">
       <Column fill gap="sm">
-        <Text variant={roomy ? 'display' : 'title'} level={1}>
+        <Text variant={isLarge ? 'display' : 'title'} level={1}>
           {name}
         </Text>
         <ListFacts contents={contents} />
       </Column>
       {contents.items.length > 0 && (
-        <CoverFan cards={contents.cards} coverWidth={roomy ? 86 : Math.round(width / 5.4)} />
+        <CoverFan cards={contents.cards} coverWidth={isLarge ? 86 : Math.round(width / 5.4)} />
       )}
     </Row>
   );

@@ -12,6 +12,7 @@ import { countOf } from '@/domain/policies/wording';
 import { showToast, showUndo } from '../components/toast/toast';
 import { usePorts } from '../di/AppPorts';
 import { useViewer } from '../di/ViewerContext';
+import { runWhenEntryLoaded } from '../library/runWhenEntryLoaded';
 import { openPaywall } from '../premium/openPaywall';
 import { useIsPremium } from '../premium/useIsPremium';
 import { itemsOfList } from './listContents';
@@ -49,7 +50,9 @@ export function useListActions(beforePaywall?: () => void): ListActions {
     const addedAt = store.now();
     catalogue.remember([card]);
     listItems.put({ watchlistId, imdbId, addedAt, position: positionAtEnd(itemsOf(watchlistId)) });
-    if (!entries.get(imdbId)) entries.put(withStatus(undefined, card, 'watchlist', addedAt));
+    runWhenEntryLoaded(store, imdbId, () => {
+      if (!entries.get(imdbId)) entries.put(withStatus(undefined, card, 'watchlist', addedAt));
+    });
     device.tap();
   }
 

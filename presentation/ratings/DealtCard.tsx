@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
   centred: { alignItems: 'center' },
   buttons: { alignSelf: 'stretch' },
-  button: { flex: 1, paddingHorizontal: SPACE.md },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACE.md },
 });
 
 function useCoverWidth(): number {
@@ -77,7 +77,7 @@ export function DealtCard({ card, last, onAnswer }: Props): ReactNode {
           stars={undefined}
           onChange={(stars) => onAnswer(stars ?? 'skip')}
         />
-        <Row gap="sm" style={styles.buttons}>
+        <Row wrap gap="sm" style={styles.buttons}>
           <Button
             label="Watchlist"
             kind="secondary"

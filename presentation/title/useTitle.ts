@@ -1,11 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useState } from 'react';
 import { Refusal } from '@/domain/calls/Refusal';
 import { titleCalls } from '@/domain/calls/titleCalls';
 import type { OffersByCountry } from '@/domain/entities/offer';
 import { imdbIdSchema, type CalendarDay } from '@/domain/entities/primitives';
 import { toCard, type Title, type TitleCard } from '@/domain/entities/title';
+import { verdictFor, verdictLine } from '@/domain/policies/whereToWatch';
 import { usePorts } from '../di/AppPorts';
 import { useViewer } from '../di/ViewerContext';
 import { hasFailed } from '../hooks/hasFailed';
@@ -32,11 +32,13 @@ export function useTitle(imdbId: string): TitleModel {
   const queries = useQueryClient();
   const { storage } = usePorts();
   const { uid, catalogue } = useViewer();
-  const { country, today } = useWatchContext().context;
+  const { context } = useWatchContext();
+  const { country, today } = context;
 
   const wellFormed = imdbIdSchema.safeParse(imdbId).success;
   const query = useCall(titleCalls.resolve, { imdbId }, { enabled: wellFormed });
-  const { data: answer, isFetchedAfterMount: justAnswered } = query;
+  const { data: answer, isFetchedAfterMount } = query;
+  const serverCard = answer && toCard(answer.title, country, answer.offers[country]);
   const failed = hasFailed(query);
 
   const [tapped] = useState(() => queries.getQueryData<TitleCard>(tappedCardKey(imdbId)));
@@ -53,10 +55,15 @@ export function useTitle(imdbId: string): TitleModel {
     if (!answer) return;
     const card = toCard(answer.title, country, answer.offers[country]);
     void keepViewed(storage, uid, { ...answer.title, ...card, viewedOn: today });
-    // A saved title's row must not go on giving an answer that this screen has just corrected.
-    const row = catalogue.cards.getState().get(card.imdbId);
-    if (justAnswered && row && !isEqual(row.offers, card.offers)) catalogue.remember([card]);
-  }, [answer, justAnswered, country, today, storage, uid, catalogue]);
+  }, [answer, country, today, storage, uid]);
+
+  // An import can run while the app is open, and Library must not contradict this screen.
+  const getLine = (card: TitleCard): string => verdictLine(verdictFor(card, context), String);
+  const isSavedCardStale =
+    isFetchedAfterMount && saved && serverCard && getLine(saved) !== getLine(serverCard);
+  useEffect(() => {
+    if (isSavedCardStale) catalogue.refresh();
+  }, [isSavedCardStale, catalogue]);
 
   function lookup(): TitleModel['lookup'] {
     const refusal = query.error instanceof Refusal ? query.error.reason : undefined;
@@ -67,9 +74,7 @@ export function useTitle(imdbId: string): TitleModel {
 
   const viewedCard = viewed && toCard(viewed, viewed.country, viewed.offers);
   const known = [tapped, saved, viewedCard].filter((card) => card !== undefined);
-  const card = answer
-    ? toCard(answer.title, country, answer.offers[country])
-    : (known.find((other) => other.country === country) ?? known[0]);
+  const card = serverCard ?? known.find((other) => other.country === country) ?? known[0];
   return {
     card,
     viewedOn: card === viewedCard ? viewed?.viewedOn : undefined,

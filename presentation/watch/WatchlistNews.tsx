@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { CalendarDay } from '@/domain/entities/primitives';
 import type { TitleCard } from '@/domain/entities/title';
 import { formatDay } from '@/domain/policies/calendar';
@@ -19,7 +20,9 @@ import { AvailabilityLine, useAvailability } from './AvailabilityLine';
 import { useWatchlistCards } from './useWatchlistCards';
 import { useWatchContext } from './WatchContextProvider';
 
-const TILES_AT_A_TIME = 8;
+const PAGE_SIZE = 8;
+const TILE_WIDTH = 224;
+const MAX_TILE_SCALE = 1.4;
 
 const useStyles = themedStyles((colours) => ({
   news: { paddingVertical: SPACE.md },
@@ -27,7 +30,6 @@ const useStyles = themedStyles((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    width: 224,
     padding: SPACE.sm,
     borderRadius: RADIUS.field,
     borderWidth: 1,
@@ -38,6 +40,8 @@ const useStyles = themedStyles((colours) => ({
 }));
 
 function NewsTile({ card, news }: { card: TitleCard; news: string }): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const openTitle = useOpenTitle();
   const { spoken } = useAvailability(card);
   return (
@@ -45,7 +49,7 @@ function NewsTile({ card, news }: { card: TitleCard; news: string }): ReactNode 
       role="link"
       aria-label={`${news}: ${card.name}, ${spoken}`}
       onPress={() => openTitle(card)}
-      style={useStyles().tile}
+      style={[styles.tile, { width: TILE_WIDTH * Math.min(fontScale, MAX_TILE_SCALE) }]}
     >
       <Cover title={card} width={44} />
       <Column fill>
@@ -69,21 +73,21 @@ interface RailProps {
 
 function NewsRail({ title, items, newsOn }: RailProps): ReactNode {
   const styles = useStyles();
-  const [shown, setShown] = useState(TILES_AT_A_TIME);
+  const [tileCount, setTileCount] = useState(PAGE_SIZE);
   if (items.length === 0) return null;
   return (
     <Column role="group" aria-label={title} gap="sm">
       <SectionHeading title={title} aside={countOf(items.length, 'title')} />
       <SideScroller>
-        {items.slice(0, shown).map(({ card, day }) => (
+        {items.slice(0, tileCount).map(({ card, day }) => (
           <NewsTile key={card.imdbId} card={card} news={newsOn(day)} />
         ))}
-        {items.length > shown && (
+        {items.length > tileCount && (
           <Button
             label="Show more"
             kind="secondary"
             small
-            onPress={() => setShown(shown + TILES_AT_A_TIME)}
+            onPress={() => setTileCount(tileCount + PAGE_SIZE)}
             style={styles.more}
           />
         )}

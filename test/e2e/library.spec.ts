@@ -40,7 +40,33 @@ test('an empty Library says so, and leads to Discover and to an import', async (
   await expect(page).toHaveURL(/\/import$/);
 });
 
-test('a shelf sorts, searches and filters, and its address brings all of that back', async ({
+test('each tab shows its count, which follows an edit', async ({ page }) => {
+  await openAs(page, await viewerWith({ Alien: {}, Babe: {}, Heat: SEEN }), '/library');
+  const tabs = page.getByRole('tab');
+  await expect(tabs).toHaveText(['Watching0', 'Watchlist2', 'Watched1', 'Lists0']);
+
+  await page.getByRole('button', { name: 'Options for Alien' }).click();
+  await page.getByRole('button', { name: 'Move to Watching' }).click();
+  await expect(tabs).toHaveText(['Watching1', 'Watchlist1', 'Watched1', 'Lists0']);
+});
+
+test('the Tab key visits the rows of a long list in order', async ({ page }) => {
+  const titles = SAMPLE_TITLES.slice(0, 30);
+  const viewer = await viewerWith(Object.fromEntries(titles.map(({ imdbId }) => [imdbId, {}])));
+  await openAs(page, viewer, '/library');
+  const getOptionsButton = ({ name }) =>
+    page.getByRole('button', { name: `Options for ${name}`, exact: true });
+
+  await getOptionsButton(titles[0]).focus();
+  for (const title of titles.slice(1)) {
+    await expect(getOptionsButton(title)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(getOptionsButton(title)).toBeFocused();
+  }
+});
+
+test('a tab sorts, searches and filters, and its address brings all of that back', async ({
   page,
 }) => {
   const byTitle = ['8 Mile', '12 Monkeys', 'The Birds', 'Die Hard', 'Élite', 'eXistenZ', 'Zodiac'];
@@ -66,6 +92,7 @@ test('a shelf sorts, searches and filters, and its address brings all of that ba
   await expectRows(page, byTitle);
 
   await page.getByRole('button', { name: /^My rating/ }).click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Not rated yet' }).click();
   await expectRows(page, ['Élite', 'eXistenZ']);
   await page.getByRole('searchbox').pressSequentially('elite');
@@ -75,7 +102,7 @@ test('a shelf sorts, searches and filters, and its address brings all of that ba
   await expect(page.getByText('1 of 7 watched')).toBeVisible();
 
   await page.getByRole('searchbox').fill('nothing of the kind');
-  await page.getByRole('button', { name: 'Show all' }).click();
+  await page.getByRole('button', { name: 'Clear filters' }).click();
   await sortBy(page, 'Z to A');
   await expectRows(page, [...byTitle].reverse());
 
@@ -122,7 +149,7 @@ for (const [kind, pointerOn] of Object.entries(POINTERS)) {
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
-  test('dragging up scrolls a long shelf and removes nothing', async ({ page }) => {
+  test('dragging up scrolls a long list and removes nothing', async ({ page }) => {
     const titles = SAMPLE_TITLES.slice(0, 60);
     const viewer = await viewerWith(Object.fromEntries(titles.map(({ imdbId }) => [imdbId, SEEN])));
     await openAs(page, viewer, '/library');
@@ -188,6 +215,7 @@ test('a series steps to its last episode, and is Watched only when the viewer sa
 
   await page.getByRole('tab', { name: 'Watched' }).click();
   await page.getByRole('button', { name: 'Rate Fleabag, now 5 stars' }).click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: '4 stars' }).click();
   await expect
     .poll(() => storedEntry(viewer, 'Fleabag'))

@@ -144,6 +144,7 @@ test('a list is reordered from a menu, narrowed, renamed and deleted, with Undo'
   await expect(page.getByTestId('drag-handle')).toHaveCount(0);
 
   await button(page, 'List options').click();
+  await expectAccessible(page);
   await button(page, 'Rename').click();
   await page.getByRole('textbox', { name: 'List name' }).fill('<b>Box sets</b>');
   await page.keyboard.press('Enter');

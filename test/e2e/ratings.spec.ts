@@ -45,6 +45,21 @@ test('Watched offers the stars at once, and its day and note stay the same in an
   await aDayBehind.close();
 });
 
+test('leaving Watched offers an Undo that restores the watched date', async ({ page }) => {
+  const viewer = await signUp();
+  await seedEntries(viewer.uid, [
+    { imdbId: INTERSTELLAR, status: 'watched', addedAt: 1, finishedAt: 1, watchedOn: '2015-01-01' },
+  ]);
+  await openAs(page, viewer, `/title/${INTERSTELLAR}`);
+  const watchedDate = button(page, 'Watched 1 Jan 2015');
+  await expect(watchedDate).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Watching' }).click();
+  await expect(watchedDate).toBeHidden();
+  await button(page, 'Undo').click();
+  await expect(watchedDate).toBeVisible();
+});
+
 test('a newcomer rates ten dealt titles and has a taste', async ({ page }) => {
   await openAsNewViewer(page, '/library/taste');
   await expect(page.getByText('Nothing watched yet')).toBeVisible();

@@ -1,6 +1,8 @@
 import { SAMPLE_TITLES } from '@/dev/sample/sampleTables';
 import { emulatedServer, seedEntries } from '@/dev/seedRecords';
 import { signUp } from '@/dev/testClient';
+import { cardCalls } from '@/domain/calls/cardCalls';
+import { titleCalls } from '@/domain/calls/titleCalls';
 import { DAY_MS, utcDay } from '@/domain/policies/calendar';
 import { expectAccessible } from './support/accessibility';
 import { expect, openAs, openAsNewViewer, storedAt, test } from './support/app';
@@ -41,6 +43,19 @@ async function noteOpenedLinks(page) {
   await page.addInitScript(() => (window.open = (url) => void window.noteLink(url)));
   return opened;
 }
+
+/** Lets `modify` mutate every reply to one action of a Cloud Function. */
+async function modifyReplies(page, { endpoint, action }, modify) {
+  await page.route(`**/${endpoint}`, async (route) => {
+    if (route.request().postDataJSON()?.data.action !== action) return route.fallback();
+    const response = await route.fetch();
+    const json = await response.json();
+    modify(json.result);
+    return route.fulfill({ response, json });
+  });
+}
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
 test('a title that is only for rent on an owned service shows Rent, is not green, and fails My services', async ({
   page,
@@ -131,16 +146,40 @@ test('changing to a country without offers says so, and lists where the title do
 });
 
 test('a service that no import has covered for months is called old', async ({ page }) => {
-  await page.route('**/titles', async (route) => {
-    if (route.request().postDataJSON()?.data.action !== 'directory') return route.fallback();
-    const response = await route.fetch();
-    const json = await response.json();
-    json.result.coverage.US.netflix.checkedAt -= 90 * DAY_MS;
-    return route.fulfill({ response, json });
+  await modifyReplies(page, titleCalls.directory, ({ coverage }) => {
+    coverage.US.netflix.checkedAt -= 90 * DAY_MS;
   });
   await openAsNewViewer(page, `/title/${STRANGER_THINGS}`);
   await expect(page.getByText('The info for Netflix is over a month old')).toBeVisible();
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('Library takes up an import that Title Detail reveals', async ({ page }) => {
+  let isBeforeImport = true;
+  await modifyReplies(page, titleCalls.directory, (directory) => {
+    if (isBeforeImport) directory.version = 'previous';
+  });
+  await modifyReplies(page, cardCalls.cards, ([card]) => {
+    if (isBeforeImport) card.offers = [];
+  });
+  await openWithWatchlist(page, '/library', [STRANGER_THINGS]);
+  const staleRow = link(page, /^Stranger Things.*No streaming info/);
+  await expect(staleRow).toBeVisible();
+
+  isBeforeImport = false;
+  await staleRow.click();
+  await expect(verdict(page)).toContainText('Included with your Netflix');
+  await back(page);
+  await expect(link(page, /^Stranger Things.*Included with your Netflix/)).toBeVisible();
+});
+
+test('the Watchlist opens with what is new on the viewer’s services', async ({ page }) => {
+  await modifyReplies(page, cardCalls.cards, (cards) => {
+    for (const offer of cards.flatMap((card) => card.offers)) offer.arrivedOn = utcDay(Date.now());
+  });
+  await openWithWatchlist(page, '/library', [SEVERANCE, STRANGER_THINGS]);
+
+  const rail = page.getByRole('group', { name: 'New on your services' });
+  await expect(rail.getByRole('link')).toHaveText([/^Stranger ThingsArrived \d+ \w{3}Netflix$/]);
 });
 
 test('the Watchlist opens with what is about to leave the viewer’s services', async ({ page }) => {
