@@ -1,4 +1,4 @@
-import { hashOf } from '../snapshot/parts';
+import { computeHash } from '../snapshot/parts';
 import type { CatalogueTitle } from '../snapshot/pointer';
 import type { TitleRow } from './rows/titleRows';
 
@@ -7,7 +7,7 @@ export function toCatalogueTitle(row: TitleRow, stored?: CatalogueTitle): Catalo
   const { plot, ...facts } = row;
   const title = { year: '', genres: [], digest: '', ...stored, ...facts };
   title.year ??= '';
-  if ('plot' in row) title.digest = plot ? hashOf(plot) : '';
+  if ('plot' in row) title.digest = plot ? computeHash(plot) : '';
   return title;
 }
 

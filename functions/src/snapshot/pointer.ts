@@ -1,7 +1,8 @@
+import { compact } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { ImportKind } from '@/domain/calls/importCalls';
 import type { Chart, TrendScore } from '@/domain/entities/chart';
-import type { Offer, OffersByCountry } from '@/domain/entities/offer';
+import type { Offer } from '@/domain/entities/offer';
 import type { Coverage, StreamingService } from '@/domain/entities/service';
 import type { Title, TitleType } from '@/domain/entities/title';
 import type { Part } from './parts';
@@ -12,13 +13,10 @@ export type CatalogueTitle = Omit<Title, 'plot' | 'fetchedAt'> & { digest: strin
 /** One country's offers, by IMDb id. */
 export type CountryOffers = Record<string, Offer[]>;
 
-/** The first page of each chart, for every country. */
-export interface ChartFronts {
-  pages: Partial<
-    Record<`${Chart}-${TitleType}`, { imdbIds: string[]; total: number; charted: number }>
-  >;
-  titles: Record<string, { title: CatalogueTitle; offers: OffersByCountry }>;
-}
+/** The first page of each chart. `charted` counts the titles that its ranking or seed list holds. */
+export type ChartPages = Partial<
+  Record<`${Chart}-${TitleType}`, { titles: CatalogueTitle[]; total: number; charted: number }>
+>;
 
 /** Names the parts of the current snapshot. It is written last, so readers see all or nothing. */
 export interface Pointer {
@@ -29,7 +27,9 @@ export interface Pointer {
   titles?: Part<CatalogueTitle[]>;
   offers?: Record<string, Part<CountryOffers>>;
   trends?: Part<TrendScore[]>;
-  fronts?: Part<ChartFronts>;
+  chartPages?: Part<ChartPages>;
+  /** The offers of the titles in `chartPages`, by country. */
+  chartOffers?: Record<string, Part<CountryOffers>>;
   /** The documents that an import has begun to write and has not yet published. */
   unfinished?: Partial<Record<ImportKind, Part<string[]>>>;
 }
@@ -42,10 +42,10 @@ export async function readPointer(db: Firestore): Promise<Pointer> {
   return (await pointerRef(db).get()).data() ?? {};
 }
 
-export function partsOf(pointer: Pointer): Part<unknown>[] {
-  const { services, coverage, titles, trends, fronts, offers = {}, unfinished = {} } = pointer;
-  const keyed = [...Object.values(offers), ...Object.values(unfinished)];
-  return [services, coverage, titles, trends, fronts, ...keyed].filter(
-    (part) => part !== undefined,
+export function listParts(pointer: Pointer): Part<unknown>[] {
+  const { services, coverage, titles, trends, chartPages } = pointer;
+  const keyedParts = [pointer.offers, pointer.chartOffers, pointer.unfinished].flatMap(
+    (parts = {}) => Object.values<Part<unknown>>(parts),
   );
+  return compact([services, coverage, titles, trends, chartPages, ...keyedParts]);
 }

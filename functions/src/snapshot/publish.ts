@@ -1,8 +1,8 @@
 import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { buildChartFronts } from './chartFronts';
-import { shardRefs, SHARDS, writePart } from './parts';
-import { partsOf, pointerRef, readPointer, type Pointer } from './pointer';
+import { writeChartParts } from './chartPages';
+import { shardRefs, SHARDS } from './parts';
+import { listParts, pointerRef, readPointer, type Pointer } from './pointer';
 
 /** Adds a write to a batch or transaction, which fails it once its author may write no more. */
 export type Fence = (commit: {
@@ -11,10 +11,10 @@ export type Fence = (commit: {
 
 /** Longer than any job runs, so a shard this old is not waiting for its pointer. */
 const ABANDONED_AFTER_MS = 2 * 60 * 60 * 1000;
-const BEHIND_THE_FRONTS = ['titles', 'trends', 'offers', 'unfinished'] as const;
+const CHART_DEPENDENCIES = ['titles', 'trends', 'offers', 'unfinished'] as const;
 
 async function sweepShards(db: Firestore, inUse: Pointer[]): Promise<void> {
-  const parts = inUse.flatMap(partsOf);
+  const parts = inUse.flatMap(listParts);
   const kept = new Set(parts.flatMap((part) => shardRefs(db, part).map((ref) => ref.id)));
   const old = await db
     .collection(SHARDS)
@@ -34,8 +34,8 @@ export async function publish(db: Firestore, changes: Pointer, fence?: Fence): P
   const before = await readPointer(db);
   const after: Pointer = { ...before, ...changes, format: 1 };
   if (isEqual(before, after)) return;
-  if (!isEqual(pick(before, BEHIND_THE_FRONTS), pick(after, BEHIND_THE_FRONTS))) {
-    after.fronts = await writePart(db, await buildChartFronts(db, after), before.fronts);
+  if (!isEqual(pick(before, CHART_DEPENDENCIES), pick(after, CHART_DEPENDENCIES))) {
+    Object.assign(after, await writeChartParts(db, after));
   }
 
   const published = await db.runTransaction(async (transaction) => {

@@ -31,11 +31,13 @@ export function titleHandlers({ db }: Server): Handlers<typeof titleCalls> {
     },
 
     async chartFront({ chart, type, country }) {
-      const fronts = await parts.read('fronts', (await readPointer(db)).fronts);
-      const { imdbIds = [], total = 0, charted = 0 } = fronts?.pages[`${chart}-${type}`] ?? {};
-      const cards = imdbIds
-        .flatMap((imdbId) => fronts?.titles[imdbId] ?? [])
-        .map(({ title, offers }) => toCard(title, country, offers[country]));
+      const pointer = await readPointer(db);
+      const [pages = {}, offers = {}] = await Promise.all([
+        parts.read('chartPages', pointer.chartPages),
+        parts.read(`chartOffers/${country}`, pointer.chartOffers?.[country]),
+      ]);
+      const { titles = [], total = 0, charted = 0 } = pages[`${chart}-${type}`] ?? {};
+      const cards = titles.map((title) => toCard(title, country, offers[title.imdbId]));
       return { cards, total, charted };
     },
   };
@@ -43,5 +45,11 @@ export function titleHandlers({ db }: Server): Handlers<typeof titleCalls> {
 
 export function titlesEndpoint(server: Server): Endpoint {
   // Onboarding lists the services before a profile exists.
-  return serve(server, { calls: titleCalls, access: anyAccount, handlers: titleHandlers(server) });
+  return serve(server, {
+    calls: titleCalls,
+    access: anyAccount,
+    handlers: titleHandlers(server),
+    // An instance caches the chart offers of every country that it serves.
+    options: { memory: '512MiB' },
+  });
 }
