@@ -1,7 +1,7 @@
 import { initializeApp as initializeAdmin } from 'firebase-admin/app';
 import { getAuth as getAdminAuth } from 'firebase-admin/auth';
 import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
+import { connectAuthEmulator, getAuth, signInWithCustomToken, type AuthError } from 'firebase/auth';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export interface OperatorTarget {
@@ -30,9 +30,12 @@ export async function connectOperator({
     connectAuthEmulator(auth, `http://${emulators.auth}`, { disableWarnings: true });
   }
   const adminAuth = getAdminAuth(initializeAdmin({ projectId }, name));
-  await signInWithCustomToken(
-    auth,
-    await adminAuth.createCustomToken('operator', { operator: true }),
-  );
+  const token = await adminAuth.createCustomToken('operator', { operator: true });
+  await signInWithCustomToken(auth, token).catch((cause: AuthError) => {
+    const advice = emulators
+      ? `Start the emulators at ${emulators.auth} with "npm run dev", or pass --project.`
+      : 'Check the connection, FIREBASE_API_KEY and GOOGLE_APPLICATION_CREDENTIALS.';
+    throw new Error(`Could not sign in to ${projectId} (${cause.code}). ${advice}`, { cause });
+  });
   return getFunctions(app, emulators && `http://${emulators.functions}/${projectId}/us-central1`);
 }

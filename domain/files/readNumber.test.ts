@@ -12,7 +12,8 @@ it.each([
   ['1.234', [1.234, 1234]],
   ['1,2,3', []],
   ['-1', []],
-  ['1.2E+06', []],
+  ['1.2E+06', [1_200_000]],
+  ['7,8e+00', [7.8]],
   ['0x10', []],
 ])('reads %s as %j', (cell, numbers) => {
   expect(numberReadings(cell)).toEqual(numbers);

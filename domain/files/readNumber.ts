@@ -1,4 +1,4 @@
-const PLAIN = /^(\d+|\d*[.,]\d+)$/;
+const PLAIN = /^(\d+|\d*[.,]\d+)(e[+-]\d\d?)?$/i;
 /** Thousands set apart by one mark throughout, then perhaps decimals after another. */
 const GROUPED = /^([1-9]\d{0,2}([.,\s'’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
 

@@ -9,8 +9,8 @@ import type { RowsRead, Steps } from './rows/readRows';
 export interface ImportPlan {
   read: RowsRead;
   changes: ChangeCounts & Pick<ImportReport, 'unknownGenres' | 'pairs'>;
-  /** Reasons to doubt that its removals are meant. */
-  doubts?: string[];
+  /** Signs that its removals are unintended. */
+  removalWarnings?: string[];
   /** The documents to write, in the collection named after the import's kind. */
   documentIds: string[];
   /** Undefined deletes the document. */

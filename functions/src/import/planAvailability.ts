@@ -1,39 +1,14 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { chunk, compact, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { PairChange } from '@/domain/calls/importCalls';
 import { Refusal } from '@/domain/calls/Refusal';
-import type { Offer, OffersByCountry } from '@/domain/entities/offer';
+import type { OffersByCountry } from '@/domain/entities/offer';
 import type { Coverage } from '@/domain/entities/service';
 import { IMPORT_LIMITS, requireRoomFor } from '@/domain/files/importLimits';
-import { utcDay } from '@/domain/policies/calendar';
-import { readPart, writePart } from '../snapshot/parts';
-import type { CountryOffers, Pointer } from '../snapshot/pointer';
-import { stepThrough, type PlanContext, type Planner } from './importPlan';
-import { heavyRemovals, missingTail, unfinishedLastLine } from './removalDoubts';
-import { replaceOffers } from './replaceOffers';
-import { readOfferRows, type KnownIds } from './rows/offerRows';
+import { readPart, writePart, writeParts } from '../snapshot/parts';
+import type { PlanContext, Planner } from './importPlan';
+import { mergeAvailability, readCountryOffers, type OfferIndex } from './mergeAvailability';
 
-/** Offers by country and then by IMDb id. */
-type World = Map<string, Map<string, Offer[]>>;
-
-const PARTS_AT_ONCE = 6;
-
-async function knownIds({ db, pointer }: PlanContext): Promise<KnownIds> {
-  if (!pointer.services || !pointer.titles) {
-    throw new Refusal('no-catalogue', 'Import services and titles before their availability.');
-  }
-  return {
-    serviceIds: new Set((await readPart(db, pointer.services)).map((service) => service.id)),
-    titleIds: new Set((await readPart(db, pointer.titles)).map((title) => title.imdbId)),
-  };
-}
-
-async function storedOffers({ db, pointer }: PlanContext, country: string): Promise<CountryOffers> {
-  const part = pointer.offers?.[country];
-  return part ? readPart(db, part) : {};
-}
-
-async function coverageAfter(
+async function computeCoverage(
   { db, pointer, startedAt }: PlanContext,
   pairs: PairChange[],
 ): Promise<Coverage> {
@@ -42,22 +17,38 @@ async function coverageAfter(
     const offers = before + added - removed;
     (coverage[country] ??= {})[serviceId] = { checkedAt: startedAt, offers };
   }
-  const everyPair = Object.values(coverage).flatMap((services) => Object.values(services));
-  const offerCount = sumBy(everyPair, (pair) => pair.offers);
+  const allPairs = Object.values(coverage).flatMap((services) => Object.values(services));
+  const offerCount = sumBy(allPairs, (pair) => pair.offers);
   requireRoomFor(offerCount, 'offers');
   return coverage;
 }
 
-function offersEverywhere(world: World, imdbId: string): OffersByCountry | undefined {
+/** A title's document holds every country, so this adds the offers of `imdbIds` in the unchanged ones. */
+async function addUnchangedCountries(
+  context: PlanContext,
+  changedCountries: OfferIndex,
+  imdbIds: Set<string>,
+): Promise<OfferIndex> {
+  const index = new Map(changedCountries);
+  if (imdbIds.size === 0) return index;
+  for (const country of Object.keys(context.pointer.offers ?? {})) {
+    if (index.has(country)) continue;
+    const stored = Object.entries(await readCountryOffers(context, country));
+    index.set(country, new Map(stored.filter(([imdbId]) => imdbIds.has(imdbId))));
+  }
+  return index;
+}
+
+function collectTitleOffers(index: OfferIndex, imdbId: string): OffersByCountry | undefined {
   let countries: OffersByCountry | undefined;
-  world.forEach((byTitle, country) => {
-    const offers = byTitle.get(imdbId);
+  index.forEach((offersByTitle, country) => {
+    const offers = offersByTitle.get(imdbId);
     if (offers) (countries ??= {})[country] = offers;
   });
   return countries;
 }
 
-function requireOneDocument(imdbId: string, offers: OffersByCountry = {}): void {
+function checkDocumentSize(imdbId: string, offers: OffersByCountry = {}): void {
   const { offerBytesPerTitle } = IMPORT_LIMITS;
   if (Buffer.byteLength(JSON.stringify(offers)) <= offerBytesPerTitle) return;
   throw new Refusal(
@@ -66,72 +57,38 @@ function requireOneDocument(imdbId: string, offers: OffersByCountry = {}): void 
   );
 }
 
-async function writeOfferParts(
-  { db, pointer }: PlanContext,
-  world: World,
-  countries: string[],
-): Promise<Pointer['offers']> {
-  const parts = { ...pointer.offers };
-  for (const group of chunk(countries, PARTS_AT_ONCE)) {
-    await Promise.all(
-      group.map(async (country) => {
-        parts[country] = await writePart(db, Object.fromEntries(world.get(country) ?? []));
-      }),
-    );
-  }
-  return parts;
-}
-
 /** Replaces the offers of the service and country pairs that the file names. */
 export const planAvailability: Planner = async (text, context) => {
-  const file = await stepThrough(readOfferRows(text, await knownIds(context)), context);
-  const named = [...file.countries.keys()];
-  const world: World = new Map();
-  const pairs: PairChange[] = [];
-  const changedCountries: string[] = [];
-  const touched = new Set(context.unsettledIds);
-  let cutOff: string | undefined;
-
-  for (const country of named) {
-    const stored = await storedOffers(context, country);
-    const replaced = replaceOffers(country, stored, file, utcDay(context.startedAt));
-    cutOff ??= missingTail(country, stored, file);
-    // Let go of each country's rows once merged, so that memory holds the offers once.
-    file.countries.delete(country);
-    world.set(country, replaced.offers);
-    pairs.push(...replaced.pairs);
-    if (replaced.changedIds.length > 0) changedCountries.push(country);
-    for (const imdbId of replaced.changedIds) touched.add(imdbId);
-    context.onProgress({ stage: 'Comparing countries', done: world.size, total: named.length });
-    await nextTurn();
-  }
-
-  // A title's document also holds its offers in the countries that the file leaves alone.
-  for (const country of touched.size > 0 ? Object.keys(context.pointer.offers ?? {}) : []) {
-    if (world.has(country)) continue;
-    const stored = Object.entries(await storedOffers(context, country));
-    world.set(country, new Map(stored.filter(([imdbId]) => touched.has(imdbId))));
-  }
-  for (const imdbId of touched) requireOneDocument(imdbId, offersEverywhere(world, imdbId));
-  const coverage = await coverageAfter(context, pairs);
+  const { db, pointer, startedAt, unsettledIds } = context;
+  const { read, pairs, removalWarnings, changedCountries, changedImdbIds } =
+    await mergeAvailability(text, context);
+  const imdbIds = new Set([...unsettledIds, ...changedImdbIds]);
+  const index = await addUnchangedCountries(context, changedCountries, imdbIds);
+  for (const imdbId of imdbIds) checkDocumentSize(imdbId, collectTitleOffers(index, imdbId));
+  const coverage = await computeCoverage(context, pairs);
 
   return {
-    read: file.read,
+    read,
     changes: {
       added: sumBy(pairs, (pair) => pair.added),
       changed: sumBy(pairs, (pair) => pair.changed),
       removed: sumBy(pairs, (pair) => pair.removed),
       pairs,
     },
-    doubts: compact([cutOff ?? unfinishedLastLine(file, pairs), heavyRemovals(pairs)]),
-    documentIds: [...touched],
+    removalWarnings,
+    documentIds: [...imdbIds],
     documentOf: (imdbId) => {
-      const countries = offersEverywhere(world, imdbId);
-      return countries && { imdbId, updatedAt: context.startedAt, countries };
+      const countries = collectTitleOffers(index, imdbId);
+      return countries && { imdbId, updatedAt: startedAt, countries };
     },
-    writeParts: async () => ({
-      offers: await writeOfferParts(context, world, changedCountries),
-      coverage: await writePart(context.db, coverage, context.pointer.coverage),
-    }),
+    writeParts: async () => {
+      const contents = Object.fromEntries(
+        [...changedCountries].map(([country, offers]) => [country, Object.fromEntries(offers)]),
+      );
+      return {
+        offers: { ...pointer.offers, ...(await writeParts(db, contents)) },
+        coverage: await writePart(db, coverage, pointer.coverage),
+      };
+    },
   };
 };

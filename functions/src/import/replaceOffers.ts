@@ -2,7 +2,8 @@ import type { PairChange } from '@/domain/calls/importCalls';
 import { OFFER_KINDS, type Offer } from '@/domain/entities/offer';
 import type { CalendarDay } from '@/domain/entities/primitives';
 import type { CountryOffers } from '../snapshot/pointer';
-import { isSameOffer, type OfferRows } from './rows/offerRows';
+import type { OfferRows } from './rows/offerRows';
+import { hasSameTerms, isSameOffer } from './rows/OfferTable';
 
 interface Replacement {
   /** The country's offers afterwards, by IMDb id. */
@@ -10,9 +11,6 @@ interface Replacement {
   pairs: PairChange[];
   changedIds: string[];
 }
-
-const hasSameTerms = (a: Offer, b: Offer): boolean =>
-  a.url === b.url && a.price === b.price && a.currency === b.currency && a.leavesOn === b.leavesOn;
 
 function byServiceAndKind(a: Offer, b: Offer): number {
   if (a.serviceId !== b.serviceId) return a.serviceId < b.serviceId ? -1 : 1;
@@ -26,10 +24,10 @@ export function replaceOffers(
   file: OfferRows,
   today: CalendarDay,
 ): Replacement {
-  const rows = file.countries.get(country);
+  const fileOffers = file.table.groupByTitle(country);
   const offers = new Map(Object.entries(stored));
   const pairs = new Map<string, PairChange>();
-  for (const serviceId of rows?.services.keys() ?? []) {
+  for (const serviceId of file.table.listServiceIds(country)) {
     pairs.set(serviceId, { serviceId, country, before: 0, added: 0, changed: 0, removed: 0 });
   }
   const count = (offer: Offer, as: 'before' | 'added' | 'changed' | 'removed'): void => {
@@ -39,9 +37,9 @@ export function replaceOffers(
   for (const before of offers.values()) for (const offer of before) count(offer, 'before');
 
   const changedIds: string[] = [];
-  for (const imdbId of new Set([...offers.keys(), ...(rows?.byTitle.keys() ?? [])])) {
+  for (const imdbId of new Set([...offers.keys(), ...fileOffers.keys()])) {
     const before = offers.get(imdbId) ?? [];
-    const fromFile = (rows?.byTitle.get(imdbId) ?? []).map(({ value: offer }) => {
+    const fromFile = (fileOffers.get(imdbId) ?? []).map((offer) => {
       const old = before.find((other) => isSameOffer(other, offer));
       if (old && hasSameTerms(old, offer)) return old;
       count(offer, old ? 'changed' : 'added');

@@ -32,7 +32,10 @@ const PLANNERS: Record<ImportKind, Planner> = {
   availability: planAvailability,
 };
 
-function objectionsTo({ read, doubts = [] }: ImportPlan, options: ImportOptions): string[] {
+function objectionsTo(
+  { read, removalWarnings = [] }: ImportPlan,
+  options: ImportOptions,
+): string[] {
   const objections: string[] = [];
   const { count, details } = read.badRows;
   const hasSoundRows = count < read.rows;
@@ -41,9 +44,9 @@ function objectionsTo({ read, doubts = [] }: ImportPlan, options: ImportOptions)
     const advice = hasSoundRows ? 'To import the rest, add --skip-bad-rows.' : 'It has no others.';
     objections.push(`${list}\n${advice}`);
   }
-  if (doubts.length > 0 && !options.allowRemovals) {
+  if (removalWarnings.length > 0 && !options.allowRemovals) {
     objections.push(
-      [...doubts, 'If those offers have really gone, add --allow-removals.'].join('\n'),
+      [...removalWarnings, 'If those offers have really gone, add --allow-removals.'].join('\n'),
     );
   }
   return objections;

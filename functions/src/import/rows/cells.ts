@@ -18,11 +18,14 @@ export function cellOf<Value>(
   });
 }
 
+/** Tabs, no-break spaces and the like, as in text copied from a web page. */
+const NON_STANDARD_SPACE = /[^\S \n]/g;
+
 export function textCell(longest: number): Cell<string> {
   return z
     .string()
     .max(longest, `is longer than ${longest.toLocaleString('en')} characters`)
-    .transform((cell) => cell.normalize());
+    .transform((cell) => cell.normalize().replace(NON_STANDARD_SPACE, ' '));
 }
 
 function readLink(cell: string): string | undefined {

@@ -4,30 +4,16 @@ import type { CalendarDay } from '@/domain/entities/primitives';
 import { dayReader } from '@/domain/files/readDay';
 import { readTable } from '@/domain/files/readTable';
 import { COUNTRIES } from '@/domain/policies/countries';
-import {
-  cellOf,
-  imdbIdCell,
-  judgeRepeat,
-  linkCell,
-  serviceIdCell,
-  type Cell,
-  type Placed,
-} from './cells';
+import { cellOf, imdbIdCell, judgeRepeat, linkCell, serviceIdCell, type Cell } from './cells';
+import { OfferTable } from './OfferTable';
 import { readPrice } from './readPrice';
 import { layoutOf, readRows, type RowsRead, type Steps } from './readRows';
 
-/** What a file says of one country. */
-export interface CountryRows {
-  byTitle: Map<string, Placed<Offer>[]>;
-  /** The services that it names, with how their rows run. */
-  services: Map<string, { lastImdbId: string; isAscending: boolean }>;
-}
-
 export interface OfferRows {
   read: RowsRead;
-  countries: Map<string, CountryRows>;
-  /** The service of the file's last sound row. */
-  lastServiceId?: string;
+  table: OfferTable;
+  /** The file's last valid row. */
+  lastRow?: { imdbId: string; serviceId: string; country: string };
   /** Whether a bad row was about this title, service and country. */
   hasBadRow: (imdbId: string, serviceId: string, country: string) => boolean;
 }
@@ -75,13 +61,10 @@ function leavingDayCell(text: string): Cell<CalendarDay | undefined> {
     .transform(([day]) => day);
 }
 
-export const isSameOffer = (a: Offer, b: Offer): boolean =>
-  a.serviceId === b.serviceId && a.kind === b.kind;
-
 export function* readOfferRows(text: string, known: KnownIds): Steps<OfferRows> {
-  const countries = new Map<string, CountryRows>();
+  const table = new OfferTable();
   const badRows = new Set<string>();
-  let lastServiceId: string | undefined;
+  let lastRow: OfferRows['lastRow'];
 
   const read = yield* readRows(text, {
     holds: 'offers',
@@ -103,24 +86,12 @@ export function* readOfferRows(text: string, known: KnownIds): Steps<OfferRows> 
       }
       if (leavesOn) value.leavesOn = leavesOn;
 
-      const rows: CountryRows = countries.get(country) ?? {
-        byTitle: new Map(),
-        services: new Map(),
-      };
-      countries.set(country, rows);
-      const earlier = rows.byTitle.get(imdbId) ?? [];
-      const first = earlier.find((other) => isSameOffer(other.value, value));
-      if (first) return judgeRepeat(first, value);
-      // Unlike push, concat leaves no spare room in each of a million short arrays.
-      rows.byTitle.set(imdbId, earlier.concat({ value, line }));
-
-      const run = rows.services.get(serviceId);
-      const isAscending = !run || (run.isAscending && run.lastImdbId <= imdbId);
-      rows.services.set(serviceId, { lastImdbId: imdbId, isAscending });
-      lastServiceId = serviceId;
+      const earlier = table.add(imdbId, country, { value, line });
+      if (earlier) return judgeRepeat(earlier, value);
+      lastRow = { imdbId, serviceId, country };
     },
     onBadRow: ({ imdbId, serviceId, country = '' }) =>
       badRows.add([imdbId?.toLowerCase(), serviceId?.toLowerCase(), readCountry(country)].join()),
   });
-  return { read, countries, lastServiceId, hasBadRow: (...key) => badRows.has(key.join()) };
+  return { read, table, lastRow, hasBadRow: (...key) => badRows.has(key.join()) };
 }

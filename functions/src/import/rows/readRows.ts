@@ -14,8 +14,8 @@ export interface RowsRead extends Pick<
   ImportReport,
   'rows' | 'repeatedRows' | 'badRows' | 'ignoredColumns'
 > {
-  /** Set when no line break ends the file, with the column in which it stops. */
-  openEnd?: { line: number; column: string | undefined };
+  /** Set when no line break ends the file, with the last column and its cell. */
+  openEnd?: { line: number; column: string; cell: string };
 }
 
 type Cells = Record<string, string | undefined>;
@@ -95,7 +95,10 @@ export function* readRows<Schema extends z.AnyZodObject>(
       yield { stage: 'Checking lines', done: Math.min(line, total), total };
     }
     requireRoomFor(++read.rows, holds);
-    if (isOpenEnded) read.openEnd = { line, column: header.columns.at(-1) };
+    if (isOpenEnded) {
+      const column = header.columns.at(-1) ?? '';
+      read.openEnd = { line, column, cell: cells[column] ?? '' };
+    }
 
     const problem = fault ? { subject: 'the row', cause: fault.cause } : take(cells, line);
     if (problem === 'repeated') {

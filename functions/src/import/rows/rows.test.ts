@@ -1,21 +1,19 @@
 import { describe, expect, it } from 'vitest';
 import { readOfferRows } from './offerRows';
-import type { Steps } from './readRows';
+import { runSteps } from './runSteps';
 import { readServiceRows } from './serviceRows';
 import { readTitleRows } from './titleRows';
-
-function resultOf<Result>(steps: Steps<Result>) {
-  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
-}
 
 const HEADER = 'imdbId,serviceId,country,kind,url,price,currency,leavesOn\n';
 const known = { titleIds: new Set(['tt0000001', 'tt0000002']), serviceIds: new Set(['hulu']) };
 
 function readOffers(text: string) {
-  const { read, countries } = resultOf(readOfferRows(text, known));
-  const offers = [...countries].flatMap(([country, { byTitle }]) =>
-    [...byTitle.values()].flat().map(({ value }) => ({ country, ...value })),
-  );
+  const { read, table } = runSteps(readOfferRows(text, known));
+  const offers = table
+    .listCountries()
+    .flatMap((country) =>
+      [...table.groupByTitle(country).values()].flat().map((offer) => ({ country, ...offer })),
+    );
   return { ...read, offers };
 }
 
@@ -89,6 +87,11 @@ uk;tt0000002;hulu;free;;;GBP;`;
     });
   });
 
+  it('keep each row’s own terms within one service, country and kind', () => {
+    const rows = 'tt0000001,hulu,US,rent,,3,USD,\ntt0000002,hulu,US,rent,,4,USD,\n';
+    expect(readOffers(HEADER + rows).offers.map((offer) => offer.price)).toEqual([300, 400]);
+  });
+
   it('do not let a common cause hide a rare one', () => {
     const rows = `${'tt0000001,hulu,,rent\n'.repeat(1_020)}tt0000001,hulu,US,lease\n`;
     const { badRows } = readOffers(HEADER + rows);
@@ -102,7 +105,7 @@ uk;tt0000002;hulu;free;;;GBP;`;
 
 describe('title rows', () => {
   it('take years, numbers and genres as they are spelled, and count unknown genres', () => {
-    const { titles, unknownGenres, read } = resultOf(
+    const { titles, unknownGenres, read } = runSteps(
       readTitleRows(`imdbId;type;name;year;genres;rating;votes;cast;episodeCounts;studio
 tt0000001;TV Series;NA;2008-2013;scifi|Sci-Fi|european;9,5;2.100.000;Sammy Davis, Jr.| Cher;7|13;x
 tt0000002;Movie;1917;2019.0;european, constructor;;N/A;;;\n`),
@@ -131,27 +134,34 @@ tt0000002;Movie;1917;2019.0;european, constructor;;N/A;;;\n`),
   it.each([
     ['rating', '85', 'is not a number from 0 to 10'],
     ['year', '08', 'is not a year'],
-    ['votes', '1.2E+06', 'is not a whole number'],
+    ['votes', '1.2M', 'is not a whole number'],
     ['episodeCounts', '7||13', 'is not a whole number'],
     ['posterUrl', 'data:image/png', 'is not an https link'],
     ['plot', 'x'.repeat(10_001), 'is longer than 10,000 characters'],
   ])('report a bad %s', (column, cell, cause) => {
-    const { read } = resultOf(
+    const { read } = runSteps(
       readTitleRows(`imdbId,type,name,${column}\ntt0000001,movie,A,${cell}\n`),
     );
     expect(read.badRows.details).toEqual([expect.stringContaining(cause)]);
   });
 
+  it('replace no-break spaces and tabs in text with plain spaces', () => {
+    const { titles } = runSteps(
+      readTitleRows('imdbId,type,name\ntt0000001,movie,The\u00A0Third\tMan\n'),
+    );
+    expect(titles[0].name).toBe('The Third Man');
+  });
+
   it('stop at the limit of 300,000', () => {
     const rows = Array.from({ length: 300_001 }, (_, n) => `tt${1_000_000 + n},movie,A\n`);
-    expect(() => resultOf(readTitleRows(`imdbId,type,name\n${rows.join('')}`))).toThrow(
+    expect(() => runSteps(readTitleRows(`imdbId,type,name\n${rows.join('')}`))).toThrow(
       'at most 300,000 titles',
     );
   });
 });
 
 it('reads service rows, and reports a link that is not https', () => {
-  const { services, read } = resultOf(
+  const { services, read } = runSteps(
     readServiceRows(
       'id,name,homeUrl,colour\nHulu,Hulu,https://hulu.example,1ce783\nx,X,javascript:x,\n',
     ),
