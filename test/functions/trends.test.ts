@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
-import { expect, it } from 'vitest';
+import { FieldValue, Query, Timestamp } from 'firebase-admin/firestore';
+import { expect, it, vi } from 'vitest';
 import { chartSchema, type Chart } from '@/domain/entities/chart';
 import { DAY_MS } from '@/domain/policies/calendar';
 import type { Server } from '@/functions/src/shared/server';
@@ -109,6 +109,26 @@ it('admits to Top Rated from a rating of 7 and 20 libraries, of living accounts'
   await server.db.recursiveDelete(server.db.doc('users/viewer0'));
   await run(server);
   expect(await scoreOf(server, 0)).toMatchObject({ entries: 19 });
+  expect(await charted(server, 'topRated')).toEqual([]);
+});
+
+it('rescores a title whose tally a purge changes during a run', async () => {
+  const server = isolatedServer();
+  await importFile(server, 'titles', csv('imdbId,type,name,rating', `${imdbId(0)},movie,Good,8`));
+  await save(server, viewers(20), [0], { addedAt: 0 });
+  const { get } = Query.prototype;
+  const spy = vi.spyOn(Query.prototype, 'get').mockImplementation(async function (this: Query) {
+    const result = await get.call(this);
+    if (result.docs[0]?.ref.parent.id !== 'trendScores') return result;
+    spy.mockRestore();
+    await server.db.doc('users/viewer0').update({ deletionRequestedAt: NOW });
+    await uncountLibrary(server.db, 'viewer0');
+    return result;
+  });
+
+  await run(server);
+  expect(await charted(server, 'topRated')).toEqual(['Good']);
+  await run(server);
   expect(await charted(server, 'topRated')).toEqual([]);
 });
 

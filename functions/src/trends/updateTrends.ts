@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { TrendScore } from '@/domain/entities/chart';
 import { TOP_RATED } from '@/domain/policies/charts';
 import { pagesOf } from '../shared/pagesOf';
@@ -49,19 +49,23 @@ async function scoreDueTitles(db: Firestore, today: number): Promise<void> {
   const tallies = db.collection(TREND_SCORES);
   const due = await tallies.where('dueOn', '<=', today).limit(PER_RUN.titles).get();
   if (due.empty) return;
-  const scored = due.docs.map((tally) => scoreTally(tally.data() as Tally, today));
+  const scored = due.docs.map((tally) => ({ tally, ...scoreTally(tally.data() as Tally, today) }));
 
   // Published first: a run that dies here leaves the titles due, and the next repeats the work.
   const scores = scored.map(({ score }) => score);
   await publishScores(db, scores);
-  await writeAll(db, scored, (batch, { score, dueOn, expiredDays }) =>
-    batch.update(tallies.doc(score.imdbId), {
+  await writeAll(db, scored, (batch, { tally, score, dueOn, expiredDays }) => {
+    const fields = {
       adds7d: score.adds7d,
       adds30d: score.adds30d,
       dueOn: dueOn ?? FieldValue.delete(),
       ...Object.fromEntries(expiredDays.map((day) => [`addsByDay.${day}`, FieldValue.delete()])),
-    }),
-  );
+    };
+    batch.update(tally.ref, fields, { lastUpdateTime: tally.updateTime });
+  }).catch((error: { code?: number }) => {
+    // An account purge changed a tally after it was read. It stays due for the next run.
+    if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+  });
 }
 
 /** Reads only the entries changed since the last run, and the titles whose score changes today. */
