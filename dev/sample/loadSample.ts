@@ -1,7 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import type { Firestore } from 'firebase-admin/firestore';
 import { accountCalls } from '@/domain/calls/accountCalls';
-import { utcDay } from '@/domain/policies/calendar';
 import { connectOperator } from '@/operator/connectOperator';
 import { sendImport } from '@/operator/sendImport';
 import { operatorTarget } from '@/operator/target';
@@ -9,13 +7,17 @@ import { PROJECT_ID } from '../emulators';
 import { emulatedServer } from '../seedRecords';
 import { devReceipt } from '../standIns/devReceipt';
 import { createSampleAccounts } from './sampleAccounts';
+import { loadSampleCatalogue } from './sampleCatalogue';
 import { giveSampleFriends } from './sampleFriends';
 import { seedSampleLists } from './sampleLists';
-import { sampleAvailabilityCsv } from './sampleOffers';
 import { giveSampleSubscriptions } from './sampleSubscriptions';
-import { SAMPLE_TITLES } from './sampleTables';
 
-async function furnishAccounts(): Promise<void> {
+async function importCatalogue(): Promise<void> {
+  const operator = await connectOperator(operatorTarget(PROJECT_ID));
+  await loadSampleCatalogue(emulatedServer(), (...request) => sendImport(operator, ...request));
+}
+
+async function seedAccounts(): Promise<void> {
   const accounts = await createSampleAccounts();
   await accounts.premium.backend.call(accountCalls.redeemReceipt, {
     receipt: devReceipt('sample', 365),
@@ -25,22 +27,21 @@ async function furnishAccounts(): Promise<void> {
   await giveSampleFriends(accounts);
 }
 
-/** Loads the sample through the real import, once. Later starts only date its offers afresh. */
+async function clearDatabase(db: Firestore): Promise<void> {
+  for (const collection of await db.listCollections()) await db.recursiveDelete(collection);
+}
+
+/** Loads the sample through the real import, once. Later starts only refresh its offers' dates. */
 export async function loadSample(): Promise<void> {
   const { db } = emulatedServer();
-  const marker = db.doc('sample/loaded');
-  const loadedOn = (await marker.get()).get('day');
-  const today = utcDay(Date.now());
-  if (loadedOn === today) return;
-  // Once another catalogue has been imported, the sample must not overwrite its offers.
-  const titleCount = (await db.collection('titles').count().get()).data().count;
-  if (titleCount > SAMPLE_TITLES.length) return;
+  const marker = await db.doc('sample/loaded').get();
+  const wasInterrupted = marker.get('inProgress') === true;
+  if (marker.exists && !wasInterrupted) return importCatalogue();
 
-  const operator = await connectOperator(operatorTarget(PROJECT_ID));
-  for (const kind of loadedOn ? [] : (['services', 'titles'] as const)) {
-    await sendImport(operator, kind, await readFile(join(__dirname, `${kind}.csv`)));
-  }
-  await sendImport(operator, 'availability', Buffer.from(sampleAvailabilityCsv(new Date())));
-  if (!loadedOn) await furnishAccounts();
-  await marker.set({ day: today });
+  // Seeding is not idempotent, and after an interrupted first start only sample data exists.
+  if (wasInterrupted) await clearDatabase(db);
+  await marker.ref.set({ inProgress: true });
+  await importCatalogue();
+  await seedAccounts();
+  await marker.ref.set({ inProgress: false });
 }

@@ -7,7 +7,7 @@ import {
 } from './sampleTables';
 import { drawOne, seededDraw, type Draw } from './seededDraw';
 
-interface SampleOffer {
+export interface SampleOffer {
   serviceId: string;
   kind: 'subscription' | 'free' | 'rent' | 'buy';
   price?: number;

@@ -8,7 +8,7 @@ import type { Server } from '@/functions/src/shared/server';
 import { seedFriendship, seedPerson, seedShelf } from '../seedFriends';
 import { emulatedServer } from '../seedRecords';
 import type { SampleAccounts } from './sampleAccounts';
-import { sampleLibrary } from './sampleLibrary';
+import { createSampleLibrary } from './sampleLibrary';
 
 const HOUR_MS = 3_600_000;
 
@@ -37,7 +37,8 @@ async function person(
   latest?: LibraryEntry,
 ): Promise<string> {
   const { authId } = await seedPerson({ displayName, username });
-  const earlier = sampleLibrary(username, 0.35, Date.now()).filter(
+  const profile = { username, libraryShare: 0.35, ownedServiceIds: ['netflix', 'hbo-max'] };
+  const earlier = createSampleLibrary(profile, Date.now()).filter(
     ({ imdbId }) => imdbId !== latest?.imdbId,
   );
   await seedShelf(authId, latest ? [latest, ...earlier] : earlier);

@@ -1,7 +1,13 @@
+import type { LibraryEntry } from '@/domain/entities/libraryEntry';
+import { utcDay } from '@/domain/policies/calendar';
 import { emulatedServer, seedEntries } from '../seedRecords';
 import { seedList } from '../seedLists';
+import type { ViewerClient } from '../testClient';
 import type { SampleAccounts } from './sampleAccounts';
-import { SAMPLE_TITLES } from './sampleTables';
+import { drawAddedAt } from './sampleLibrary';
+import { SAMPLE_TITLES, type SampleTitle } from './sampleTables';
+
+const FAVOURITES_LIST = 'My top ten';
 
 /** The casual viewer has room for one more list, the fan has none, and Premium is past the limit. */
 const LISTS: Record<keyof SampleAccounts, Record<string, string>> = {
@@ -15,7 +21,7 @@ const LISTS: Record<keyof SampleAccounts, Record<string, string>> = {
       'The Thing|Hereditary|Cure|Suspiria|The Witch|Let the Right One In|The Wicker Man|The Descent|The Babadook',
     'Noir, in order':
       'The Maltese Falcon|Double Indemnity|Laura|Out of the Past|The Third Man|Sunset Boulevard|Touch of Evil|Chinatown',
-    'My top ten':
+    [FAVOURITES_LIST]:
       'In the Mood for Love|Vertigo|Mulholland Drive|Tokyo Story|Stalker|Beau Travail|Yi Yi|Parasite|Alien|Close-Up',
   },
   premium: {
@@ -29,30 +35,42 @@ const LISTS: Record<keyof SampleAccounts, Record<string, string>> = {
   },
 };
 
-function idOf(name: string): string {
+function findTitle(name: string): SampleTitle {
   const title = SAMPLE_TITLES.find((each) => each.name === name);
   if (!title) throw new Error(`The sample has no title named ${name}.`);
-  return title.imdbId;
+  return title;
 }
 
-async function seedListsOf(uid: string, lists: Record<string, string>): Promise<void> {
-  const entries = emulatedServer().db.collection(`users/${uid}/libraryEntries`);
-  const tracked = new Set((await entries.select().get()).docs.map(({ id }) => id));
-  for (const [name, titleNames] of Object.entries(lists)) {
-    const imdbIds = titleNames.split('|').map(idOf);
-    await seedList(uid, name, imdbIds);
+function markAsFavourite(entry: LibraryEntry): LibraryEntry {
+  const finishedAt = entry.addedAt;
+  return { ...entry, status: 'watched', userRating: 5, finishedAt, watchedOn: utcDay(finishedAt) };
+}
+
+async function seedLists(
+  { uid, username }: ViewerClient,
+  lists: Record<string, string>,
+): Promise<void> {
+  const stored = await emulatedServer().db.collection(`users/${uid}/libraryEntries`).select().get();
+  const trackedIds = new Set(stored.docs.map(({ id }) => id));
+  for (const [listName, titleNames] of Object.entries(lists)) {
+    const entries = titleNames
+      .split('|')
+      .map(findTitle)
+      .map((title): LibraryEntry => ({
+        imdbId: title.imdbId,
+        status: 'watchlist',
+        addedAt: drawAddedAt(username, title, Date.now()),
+      }));
+    const imdbIds = entries.map((entry) => entry.imdbId);
+    await seedList(uid, listName, imdbIds);
     // As in the app, listing an untracked title puts it on the Watchlist.
-    await seedEntries(
-      uid,
-      imdbIds
-        .filter((imdbId) => !tracked.has(imdbId))
-        .map((imdbId) => ({ imdbId, status: 'watchlist', addedAt: Date.now() })),
-    );
+    const untracked = entries.filter(({ imdbId }) => !trackedIds.has(imdbId));
+    await seedEntries(uid, listName === FAVOURITES_LIST ? entries.map(markAsFavourite) : untracked);
   }
 }
 
 export async function seedSampleLists({ casual, fan, premium }: SampleAccounts): Promise<void> {
-  await seedListsOf(casual.uid, LISTS.casual);
-  await seedListsOf(fan.uid, LISTS.fan);
-  await seedListsOf(premium.uid, LISTS.premium);
+  await seedLists(casual, LISTS.casual);
+  await seedLists(fan, LISTS.fan);
+  await seedLists(premium, LISTS.premium);
 }

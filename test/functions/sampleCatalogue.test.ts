@@ -1,40 +1,58 @@
-import { expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { loadSampleCatalogue } from '@/dev/sample/sampleCatalogue';
-import { localDay, utcDay } from '@/domain/policies/calendar';
+import type { Server } from '@/functions/src/shared/server';
 import { readPart } from '@/functions/src/snapshot/parts';
 import { readPointer } from '@/functions/src/snapshot/pointer';
 import { csv, importFile, isolatedServer } from '../support/isolatedCatalogue';
 
-it('dates the sample afresh each day, until somebody imports a file of their own', async () => {
-  let now = Date.parse('2027-01-10T12:00Z');
-  const server = { ...isolatedServer(), now: () => now };
-  const send = vi.fn((kind, file, options) => importFile(server, kind, file, options));
-  const expectCurrentOffers = async () => {
-    const part = (await readPointer(server.db)).offers!.US;
-    const offers = Object.values(await readPart(server.db, part)).flat();
-    const arrivals = offers.filter((offer) => offer.serviceId === 'netflix' && offer.arrivedOn);
-    expect(arrivals.length).toBeGreaterThan(5);
-    expect(new Set(offers.map((offer) => offer.arrivedOn))).toEqual(
-      new Set([undefined, utcDay(now)]),
-    );
-    expect(offers.filter((offer) => offer.leavesOn && offer.leavesOn < localDay(now))).toEqual([]);
-  };
+const FIRST_DAY = '2027-01-10';
+const LATER_DAY = '2027-06-01';
+let server: Server;
 
-  await loadSampleCatalogue(server, send);
-  await expectCurrentOffers();
+/** Keeps the header and one service and country pair, which makes each import fast. */
+function filterOffers(file) {
+  const [header, ...rows] = file.toString().split('\n');
+  return csv(header, ...rows.filter((row) => row.includes(',netflix,US,')));
+}
 
-  now = Date.parse('2027-06-01T12:00Z');
-  await loadSampleCatalogue(server, send);
-  await expectCurrentOffers();
-
-  send.mockClear();
-  await loadSampleCatalogue(server, send);
-  await importFile(
-    server,
-    'availability',
-    csv('imdbId,serviceId,country,kind', 'tt0903747,hulu,NA,free'),
+/** Loads the sample at noon on `day`, and returns the number of files imported. */
+async function loadOnDay(day) {
+  const dated = { ...server, now: () => Date.parse(`${day}T12:00Z`) };
+  const sendFile = vi.fn((kind, file, options) =>
+    importFile(dated, kind, kind === 'availability' ? filterOffers(file) : file, options),
   );
-  now = Date.parse('2027-06-02T12:00Z');
-  await loadSampleCatalogue(server, send);
-  expect(send).not.toHaveBeenCalled();
-}, 180_000);
+  await loadSampleCatalogue(dated, sendFile);
+  return sendFile.mock.calls.length;
+}
+
+async function readDistinctDays(field) {
+  const offers = await readPart(server.db, (await readPointer(server.db)).offers.US);
+  const days = Object.values(offers).flatMap(([offer]) => offer[field] ?? []);
+  return [...new Set(days)].sort();
+}
+
+beforeEach(async () => {
+  server = isolatedServer();
+  await loadOnDay(FIRST_DAY);
+});
+
+it('dates arrivals on the day of the first load', async () => {
+  expect(await readDistinctDays('arrivedOn')).toEqual([FIRST_DAY]);
+});
+
+it('refreshes the offers’ dates on a later day', async () => {
+  await loadOnDay(LATER_DAY);
+  const [firstDeparture] = await readDistinctDays('leavesOn');
+  expect(await readDistinctDays('arrivedOn')).toEqual([LATER_DAY]);
+  expect(Date.parse(firstDeparture)).toBeGreaterThan(Date.parse(LATER_DAY));
+});
+
+it('imports nothing twice on one day', async () => {
+  expect(await loadOnDay(FIRST_DAY)).toBe(0);
+});
+
+it('imports nothing once the developer has imported another file', async () => {
+  const file = csv('imdbId,serviceId,country,kind', 'tt0903747,hulu,NA,free');
+  await importFile(server, 'availability', file);
+  expect(await loadOnDay(LATER_DAY)).toBe(0);
+});
