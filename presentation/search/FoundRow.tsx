@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { FoundCard } from '@/domain/calls/searchCalls';
 import { toCard } from '@/domain/entities/title';
-import { typedPieces } from '@/domain/policies/typedRuns';
+import { splitNameByQuery } from '@/domain/policies/queryMatch';
 import { Text } from '../components/Text';
 import { SaveButton } from '../titles/SaveButton';
 import { TitleRow } from '../titles/TitleRow';
@@ -14,17 +15,24 @@ interface Props {
   onUse: () => void;
 }
 
-function shownName({ name, originalName = '' }: FoundCard, query: string): string {
-  const isSpelledOut = (text: string): boolean =>
-    typedPieces(text, query).some((piece) => piece.typed);
-  return !isSpelledOut(name) && isSpelledOut(originalName) ? `${name} (${originalName})` : name;
+function hasMatch(name: string, query: string): boolean {
+  return splitNameByQuery(name, query).some((segment) => segment.isMatch);
+}
+
+/** Appends the original name when only that explains the result. */
+function getDisplayName({ name, originalName = '' }: FoundCard, query: string): string {
+  return !hasMatch(name, query) && hasMatch(originalName, query)
+    ? `${name} (${originalName})`
+    : name;
 }
 
 export function FoundRow({ found, query, onUse }: Props): ReactNode {
   const openTitle = useOpenTitle();
   const card = toCard(found, found.country, found.offers);
+  const segments = splitNameByQuery(getDisplayName(found, query), query);
 
-  function open(): void {
+  function handlePress(): void {
+    Keyboard.dismiss();
     onUse();
     openTitle(card);
   }
@@ -32,9 +40,9 @@ export function FoundRow({ found, query, onUse }: Props): ReactNode {
   return (
     <TitleRow
       card={card}
-      onPress={open}
-      name={typedPieces(shownName(found, query), query).map(({ text, typed }, index) => (
-        <Text key={index} variant="button" tone={typed ? 'accentText' : 'text'}>
+      onPress={handlePress}
+      name={segments.map(({ text, isMatch }, index) => (
+        <Text key={index} variant="button" tone={isMatch ? 'accentText' : 'text'}>
           {text}
         </Text>
       ))}

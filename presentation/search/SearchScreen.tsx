@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   bars: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs, gap: SPACE.sm },
   besideRail: { paddingTop: SPACE.xl },
   count: { marginLeft: 'auto', alignSelf: 'center' },
+  note: { paddingTop: SPACE.lg },
 });
 
 function SearchBars(model: SearchModel): ReactNode {
@@ -94,6 +95,15 @@ function WithoutResults(model: SearchModel): ReactNode {
   );
 }
 
+function TruncationNote({ found }: Pick<SearchModel, 'found'>): ReactNode {
+  if (!found || found.total === found.cards.length) return null;
+  return (
+    <Text variant="caption" tone="muted" centred style={styles.note}>
+      These are the closest {found.cards.length}. Add a word or a year to narrow it down.
+    </Text>
+  );
+}
+
 export function SearchScreen(): ReactNode {
   const model = useSearch();
   const { found, query, keepQuery } = model;
@@ -112,6 +122,7 @@ export function SearchScreen(): ReactNode {
         renderItem={({ item }) => <FoundRow found={item} query={query} onUse={keepQuery} />}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<WithoutResults {...model} />}
+        ListFooterComponent={<TruncationNote found={found} />}
         contentContainerStyle={useScrollPadding()}
       />
     </Screen>

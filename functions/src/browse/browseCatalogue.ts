@@ -1,13 +1,12 @@
 import type { browseCalls } from '@/domain/calls/browseCalls';
 import type { CheckedRequestOf } from '@/domain/calls/call';
 import type { CardPage } from '@/domain/calls/titleCalls';
-import { rankChart } from '@/domain/policies/charts';
 import type { CatalogueView } from '../catalogue/CatalogueView';
 import { hiddenGemTest } from '../pick/hiddenGems';
 import type { CatalogueTitle } from '../snapshot/pointer';
-import { CATALOGUE_ORDERS } from './catalogueOrders';
+import { getChartOrder, getSortOrder } from './catalogueOrders';
 
-function credits({ directors, cast }: CatalogueTitle, person: string): boolean {
+function hasCredit({ directors, cast }: CatalogueTitle, person: string): boolean {
   return Boolean(directors?.includes(person) || cast?.includes(person));
 }
 
@@ -16,21 +15,25 @@ export function browseCatalogue(
   request: CheckedRequestOf<typeof browseCalls.browse>,
 ): CardPage {
   const { context, chart, person, filter, sort, watchedIds, offset, limit } = request;
-  const passes = catalogue.matcher(filter, context, watchedIds);
-  const isGem = request.hiddenGems && hiddenGemTest(catalogue.titles);
-  const matches = (title: CatalogueTitle): boolean =>
-    (!person || credits(title, person)) && (!isGem || isGem(title)) && passes(title);
+  const { titles } = catalogue;
+  const passesFilter = catalogue.matcher(filter, context, watchedIds);
+  const isHiddenGem = request.hiddenGems && hiddenGemTest(titles);
 
-  const inChart = new Set(chart && rankChart(chart, catalogue.trends, catalogue.byId));
-  const charted = request.afterChart ? [] : [...inChart].filter(matches);
-  const found = charted.concat(
-    CATALOGUE_ORDERS[sort](catalogue.titles).filter(
-      (title) => matches(title) && !inChart.has(title),
-    ),
+  // One pass in storage order is several times faster than visiting the titles in sorted order.
+  const matchMask = titles.map(
+    (title) =>
+      (!person || hasCredit(title, person)) &&
+      (!isHiddenGem || isHiddenGem(title)) &&
+      passesFilter(title),
   );
-  return {
-    cards: found.slice(offset, offset + limit).map(catalogue.cardOf),
-    total: found.length,
-    charted: charted.length,
-  };
+  const chartMatches = chart
+    ? getChartOrder(catalogue, chart).filter((index) => matchMask[index])
+    : [];
+  for (const index of chartMatches) matchMask[index] = false;
+  const otherMatches = getSortOrder(catalogue, sort).filter((index) => matchMask[index]);
+
+  const charted = request.afterChart ? [] : chartMatches;
+  const matches = charted.concat(otherMatches);
+  const page = matches.slice(offset, offset + limit).flatMap((index) => titles[index] ?? []);
+  return { cards: page.map(catalogue.cardOf), total: matches.length, charted: charted.length };
 }

@@ -1,29 +1,52 @@
+import { memoize } from 'es-toolkit';
 import type { CatalogueSort } from '@/domain/calls/browseCalls';
+import type { Chart, TrendScore } from '@/domain/entities/chart';
 import { releaseYear } from '@/domain/entities/title';
+import { rankChart } from '@/domain/policies/charts';
+import type { CatalogueView } from '../catalogue/CatalogueView';
 import { derived } from '../catalogue/derived';
 import type { CatalogueTitle } from '../snapshot/pointer';
 
 type Titles = readonly CatalogueTitle[];
+/** Indices into the catalogue's titles. Each order is computed once per snapshot. */
+type Order = readonly number[];
 
 /** A 10 from a dozen voters says little, so such ratings sort after all the established ones. */
 const ESTABLISHED_VOTES = 1000;
-const ABOVE_ANY_RATING = 11;
+const ESTABLISHED_BONUS = 11;
 
-/** Highest first. The sort is stable, so equals stay best known first. */
-function descending(keyOf: (title: CatalogueTitle) => number): (titles: Titles) => Titles {
-  return derived((titles: Titles) =>
+/** Sorted in descending order, so an unknown value comes last. */
+const SORT_KEYS: Record<CatalogueSort, (title: CatalogueTitle) => number> = {
+  popularity: ({ votes = 0 }) => votes,
+  rating: ({ rating, votes = 0 }) =>
+    rating === undefined ? -1 : rating + (votes >= ESTABLISHED_VOTES ? ESTABLISHED_BONUS : 0),
+  year: (title) => releaseYear(title) ?? 0,
+};
+
+const getSortOrders = derived((titles: Titles) =>
+  memoize((sort: CatalogueSort): Order =>
     titles
-      .map((title) => ({ title, key: keyOf(title) }))
+      .map((title, index) => ({ index, key: SORT_KEYS[sort](title) }))
+      // The sort is stable, so ties stay in descending order of votes.
       .sort((a, b) => b.key - a.key)
-      .map(({ title }) => title),
+      .map(({ index }) => index),
+  ),
+);
+
+/** Titles and trends are published separately, and a change in either invalidates the charts. */
+const getChartOrders = derived((byId: CatalogueView['byId']) => {
+  const indexByTitle = new Map([...byId.values()].map((title, index) => [title, index]));
+  return derived((trends: readonly TrendScore[]) =>
+    memoize((chart: Chart): Order =>
+      rankChart(chart, trends, byId).flatMap((title) => indexByTitle.get(title) ?? []),
+    ),
   );
+});
+
+export function getSortOrder({ titles }: CatalogueView, sort: CatalogueSort): Order {
+  return getSortOrders(titles)(sort);
 }
 
-/** Each order is worked out once a snapshot. A title whose value is unknown comes last. */
-export const CATALOGUE_ORDERS: Record<CatalogueSort, (titles: Titles) => Titles> = {
-  popularity: (titles) => titles,
-  rating: descending(({ rating, votes = 0 }) =>
-    rating === undefined ? -1 : rating + (votes >= ESTABLISHED_VOTES ? ABOVE_ANY_RATING : 0),
-  ),
-  year: descending((title) => releaseYear(title) ?? 0),
-};
+export function getChartOrder({ byId, trends }: CatalogueView, chart: Chart): Order {
+  return getChartOrders(byId)(trends)(chart);
+}

@@ -2,105 +2,101 @@ import { maxBy, uniq } from 'es-toolkit';
 import { foldName } from '@/domain/policies/foldName';
 import { derived } from '../catalogue/derived';
 import type { CatalogueTitle } from '../snapshot/pointer';
-import { closeJudge, lenientJudge, RUNNER_UP_POINTS, type Judge } from './closeness';
-import { allowsSlip } from './slips';
-import { spellingsOf, type Spelling } from './spelling';
+import { BigramIndex } from './BigramIndex';
+import {
+  createFallbackMatcher,
+  createLiteralMatcher,
+  createTypoMatcher,
+  type NameMatcher,
+} from './nameMatchers';
+import { getNameVariants, type NormalizedName } from './nameVariants';
 
-interface Entry {
-  title: CatalogueTitle;
-  name: Spelling;
-  renown: number;
+interface SearchIndex {
+  /** One for each variant of each title's name and original name. */
+  entries: { title: CatalogueTitle; name: NormalizedName; popularity: number }[];
+  bigramIndex: BigramIndex;
 }
 
-interface Index {
-  entries: Entry[];
-  /** Each entry's letters, side by side in memory, which makes the scan quick. */
-  letters: Int32Array;
-}
-
-/** One way to understand a query. */
-interface Reading {
-  typed: Spelling;
+interface ParsedQuery {
+  name: NormalizedName;
   year?: string;
 }
 
-interface Hit {
+interface Match {
   title: CatalogueTitle;
-  points: number;
-  renown: number;
-  guess?: boolean;
+  nameScore: number;
+  popularity: number;
 }
 
-interface Pass {
-  judgeFor: (typed: Spelling) => Judge;
-  /** How many of the letters typed a name may lack. */
-  strayLetters: number;
-}
+/** Caps the name score below first place, so that "ali" lists Alien before obscure films named Ali. */
+const MAX_SECONDARY_NAME_SCORE = 3;
+/** Beside literal matches, a typo match below the first screenful is only noise. */
+const MAX_TYPO_RANK = 6;
 
-const CLOSE: Pass = { judgeFor: closeJudge, strayLetters: 1 };
-const LENIENT: Pass = { judgeFor: lenientJudge, strayLetters: 2 };
-
-/** Below about the first screenful, a guess at what was meant is only noise. */
-const PLACES_OPEN_TO_GUESSES = 6;
-
-const indexOf = derived((titles: readonly CatalogueTitle[]): Index => {
-  const entries: Entry[] = [];
+const getSearchIndex = derived((titles: readonly CatalogueTitle[]): SearchIndex => {
+  const entries: SearchIndex['entries'] = [];
   for (const title of titles) {
-    const renown = Math.log10(1 + (title.votes ?? 0));
+    const popularity = Math.log10(1 + (title.votes ?? 0));
     for (const text of title.originalName ? [title.name, title.originalName] : [title.name]) {
-      for (const name of spellingsOf(text)) entries.push({ title, name, renown });
+      for (const name of getNameVariants(text)) entries.push({ title, name, popularity });
     }
   }
-  return { entries, letters: Int32Array.from(entries, ({ name }) => name.letters) };
+  return { entries, bigramIndex: new BigramIndex(entries.map(({ name }) => name.compact)) };
 });
 
-/** "dune 1984" may be a name, or a name and its year. */
-function readingsOf(query: string): Reading[] {
-  const [, name = '', year] = /^(.+) (\d{4})$/.exec(foldName(query)) ?? [];
+/** Returns every interpretation: "dune 1984" may be a name, or a name and its year. */
+function parseQuery(query: string): ParsedQuery[] {
+  const [, nameBeforeYear = '', year] = /^(.+) (\d{4})$/.exec(foldName(query)) ?? [];
   return [
-    ...spellingsOf(query).map((typed) => ({ typed })),
-    ...spellingsOf(name).map((typed) => ({ typed, year })),
+    ...getNameVariants(query).map((name) => ({ name })),
+    ...getNameVariants(nameBeforeYear).map((name) => ({ name, year })),
   ];
 }
 
-function hasAtMost(count: number, bits: number): boolean {
-  for (let cleared = 0; cleared < count; cleared++) bits &= bits - 1;
-  return bits === 0;
-}
-
-function scan({ entries, letters }: Index, readings: Reading[], pass: Pass): Hit[] {
-  const hits: Hit[] = [];
-  for (const { typed, year } of readings) {
-    const judge = pass.judgeFor(typed);
-    const strays = allowsSlip(typed.solid) ? pass.strayLetters : 0;
-    for (let at = 0; at < letters.length; at++) {
-      const entry = hasAtMost(strays, typed.letters & ~(letters[at] ?? 0)) && entries[at];
-      if (!entry || (year && !entry.title.year.startsWith(year))) continue;
-      const closeness = judge(entry.name);
-      if (!closeness) continue;
-      const { points, guess } = closeness;
-      hits.push({ title: entry.title, points, renown: entry.renown, guess });
-    }
+function findMatches(index: SearchIndex, matcher: NameMatcher, year?: string): Match[] {
+  const { bigrams, minSharedBigrams, maxNameLength, scoreName } = matcher;
+  const candidates = index.bigramIndex.findCandidates(bigrams, minSharedBigrams, maxNameLength);
+  const matches: Match[] = [];
+  for (const entryIndex of candidates) {
+    const entry = index.entries[entryIndex];
+    if (!entry || (year && !entry.title.year.startsWith(year))) continue;
+    const nameScore = scoreName(entry.name);
+    if (nameScore === undefined) continue;
+    matches.push({ title: entry.title, nameScore, popularity: entry.popularity });
   }
-  return hits;
+  return matches;
 }
 
-function rank(hits: Hit[]): CatalogueTitle[] {
-  const first = maxBy(hits, ({ points, renown }) => points + renown);
-  if (!first) return [];
-  const scoreOf = ({ points, renown }: Hit): number => Math.min(points, RUNNER_UP_POINTS) + renown;
-  const runnersUp = hits
-    .sort((a, b) => scoreOf(b) - scoreOf(a))
-    .filter(({ guess }, place) => !guess || place < PLACES_OPEN_TO_GUESSES);
-  return uniq([first, ...runnersUp].map(({ title }) => title));
+function getSecondaryScore({ nameScore, popularity }: Match): number {
+  return Math.min(nameScore, MAX_SECONDARY_NAME_SCORE) + popularity;
 }
 
-/** Every title that the query may mean, likeliest first: by closeness of name, and by votes. */
+function rankMatches(matches: Match[]): CatalogueTitle[] {
+  const best = maxBy(matches, ({ nameScore, popularity }) => nameScore + popularity);
+  if (!best) return [];
+  matches.sort((a, b) => getSecondaryScore(b) - getSecondaryScore(a));
+  return uniq([best, ...matches].map(({ title }) => title));
+}
+
+/** Every title that `query` may mean, ranked by similarity of name and by votes. */
 export function searchTitles(titles: readonly CatalogueTitle[], query: string): CatalogueTitle[] {
-  const index = indexOf(titles);
-  const readings = readingsOf(query);
-  const close = scan(index, readings, CLOSE);
-  if (close.some(({ guess }) => !guess)) return rank(close);
-  const inAnyYear = readings.map(({ typed }) => ({ typed }));
-  return rank([...close, ...scan(index, inAnyYear, LENIENT)]);
+  const index = getSearchIndex(titles);
+  const parsedQueries = parseQuery(query);
+  const literalMatches = parsedQueries.flatMap(({ name, year }) =>
+    findMatches(index, createLiteralMatcher(name), year),
+  );
+  const typoMatches = parsedQueries.flatMap(({ name, year }) =>
+    findMatches(index, createTypoMatcher(name), year),
+  );
+  if (literalMatches.length > 0) {
+    const literalTitles = new Set(literalMatches.map(({ title }) => title));
+    return rankMatches([...literalMatches, ...typoMatches]).filter(
+      (title, rank) => rank < MAX_TYPO_RANK || literalTitles.has(title),
+    );
+  }
+  // The year is ignored here, because it may be the part that is wrong.
+  const fallbackMatches = parsedQueries.flatMap(({ name }) =>
+    findMatches(index, createFallbackMatcher(name)),
+  );
+  return rankMatches([...typoMatches, ...fallbackMatches]);
 }
