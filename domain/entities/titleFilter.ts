@@ -3,14 +3,16 @@ import { genreSchema, GENRES } from './genre';
 import { serviceIdSchema } from './primitives';
 import { titleTypeSchema } from './title';
 
+const yearSchema = z.number().int().min(1000).max(9999);
+
 export const titleFilterSchema = z
   .object({
     type: titleTypeSchema,
     /** A title needs any one of these. */
     genres: z.array(genreSchema).max(GENRES.length),
     excludedGenres: z.array(genreSchema).max(GENRES.length),
-    yearFrom: z.number().int(),
-    yearTo: z.number().int(),
+    yearFrom: yearSchema,
+    yearTo: yearSchema,
     maxRuntime: z.number().int().positive(),
     minRating: z.number().min(0).max(10),
     myServices: z.boolean(),

@@ -6,7 +6,7 @@ import { titleFilterSchema, type TitleFilter } from '@/domain/entities/titleFilt
 type Field = keyof TitleFilter;
 
 function listOf(item: typeof genreSchema | typeof serviceIdSchema): (text: string) => string[] {
-  return (text) => uniq(text.split(',')).filter((value) => item.safeParse(value).success);
+  return (text) => uniq(text.split(/\s*,\s*/)).filter((value) => item.safeParse(value).success);
 }
 
 const isTrue = (text: string): boolean => text === 'true';

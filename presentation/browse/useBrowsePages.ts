@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit/array';
 import { useEffect, useState } from 'react';
 import { browseCalls, type CatalogueSort } from '@/domain/calls/browseCalls';
-import { titleCalls, type CardPage } from '@/domain/calls/titleCalls';
+import { CHART_PAGE_SIZE, titleCalls, type CardPage } from '@/domain/calls/titleCalls';
 import type { Chart } from '@/domain/entities/chart';
 import type { TitleCard } from '@/domain/entities/title';
 import type { TitleFilter } from '@/domain/entities/titleFilter';
@@ -42,6 +42,8 @@ interface Cursor {
 }
 
 const FIRST_PAGE: Cursor = { offset: 0 };
+/** Larger than the first page, so that fast scrolling rarely has to wait for a request. */
+const NEXT_PAGE_SIZE = 120;
 
 /** The catalogue's matches for a query, a page at a time. */
 export function useBrowsePages(browse: BrowseQuery, { enabled = true } = {}): BrowsePages {
@@ -56,13 +58,15 @@ export function useBrowsePages(browse: BrowseQuery, { enabled = true } = {}): Br
   const stillPasses = useCardMatcher({ hideWatched });
 
   async function fetchPage(cursor: Cursor): Promise<CardPage & Cursor> {
-    const place = { offset: cursor.offset, watchedIds: cursor.watchedIds ?? watchedNow };
-    const plain =
+    const { offset } = cursor;
+    const watchedIds = cursor.watchedIds ?? watchedNow;
+    const limit = offset === 0 ? CHART_PAGE_SIZE : NEXT_PAGE_SIZE;
+    const isDefaultQuery =
       !person && !browse.afterChart && sort === 'popularity' && !narrowsBeyondType(filter);
-    const page = await (place.offset === 0 && chart && type && plain
+    const page = await (offset === 0 && chart && type && isDefaultQuery
       ? backend.call(titleCalls.chartFront, { chart, type, country })
-      : backend.call(browseCalls.browse, { ...browse, ...place, context }));
-    return { ...page, ...place };
+      : backend.call(browseCalls.browse, { ...browse, context, offset, limit, watchedIds }));
+    return { ...page, offset, watchedIds };
   }
 
   const query = useInfiniteQuery({

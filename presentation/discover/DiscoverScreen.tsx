@@ -65,7 +65,11 @@ export function DiscoverScreen(): ReactNode {
         top={<ScrollingBar {...model} />}
         pinned={!cutOff && <PinnedBar {...model} />}
         header={<Feature {...model} />}
-        divider={{ after: pages.charted, content: <BeyondTheChart {...model} /> }}
+        divider={
+          pages.isPastChart
+            ? { after: pages.charted, content: <BeyondTheChart {...model} /> }
+            : undefined
+        }
         whenEmpty={<NothingToShow {...model} />}
         whenOffline={<DiscoverOffline onRetry={pages.retry} />}
       />

@@ -3,19 +3,29 @@ import type { TitleFilter } from '@/domain/entities/titleFilter';
 import { useUrlSort } from '../browse/SortChip';
 import { useBrowsePages, type BrowsePages } from '../browse/useBrowsePages';
 
-/** A change of sort fetches only what follows the chart, so the grid stays where it was scrolled. */
-export function useChartThenRest(chart: Chart, filter: TitleFilter): BrowsePages {
+export interface ChartPages extends BrowsePages {
+  /** The whole chart has loaded, and more of the catalogue follows it. */
+  isPastChart: boolean;
+}
+
+/** A change of sort fetches only what follows the chart, so the grid keeps its scroll position. */
+export function useChartThenRest(chart: Chart, filter: TitleFilter): ChartPages {
   const sort = useUrlSort();
-  const usual = useBrowsePages({ chart, filter });
-  const { cards = [], charted } = usual;
-  const resorted = sort !== 'popularity' && cards.length > charted;
-  const rest = useBrowsePages({ chart, filter, sort, afterChart: true }, { enabled: resorted });
-  if (!resorted) return usual;
+  const defaultPages = useBrowsePages({ chart, filter });
+  const { cards = [], charted, total } = defaultPages;
+  const isPastChart = cards.length > charted;
+  const isSorted = isPastChart && sort !== 'popularity';
+  const sortedPages = useBrowsePages(
+    { chart, filter, sort, afterChart: true },
+    { enabled: isSorted },
+  );
+  if (!isSorted) return { ...defaultPages, isPastChart };
   return {
-    ...rest,
-    cards: [...cards.slice(0, charted), ...(rest.cards ?? [])],
-    total: usual.total,
+    ...sortedPages,
+    cards: [...cards.slice(0, charted), ...(sortedPages.cards ?? [])],
+    total,
     charted,
-    hasMore: !rest.cards || rest.hasMore,
+    hasMore: !sortedPages.cards || sortedPages.hasMore,
+    isPastChart,
   };
 }

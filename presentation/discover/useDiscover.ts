@@ -4,9 +4,8 @@ import { chartSchema, type Chart } from '@/domain/entities/chart';
 import type { TitleCard } from '@/domain/entities/title';
 import type { TitleFilter } from '@/domain/entities/titleFilter';
 import { narrowsBeyondType } from '@/domain/policies/filterParts';
-import type { BrowsePages } from '../browse/useBrowsePages';
 import { useUrlFilter } from '../filters/useUrlFilter';
-import { useChartThenRest } from './useChartThenRest';
+import { useChartThenRest, type ChartPages } from './useChartThenRest';
 
 export interface DiscoverModel {
   chart: Chart;
@@ -18,7 +17,7 @@ export interface DiscoverModel {
   /** The chart's first match, which takes the billboard. */
   featured: TitleCard | undefined;
   /** Everything after it. */
-  pages: BrowsePages;
+  pages: ChartPages;
   ranks: ReadonlyMap<string, number>;
   /** Nothing has loaded since the screen opened, so no tab or filter has anything to show. */
   cutOff: boolean;

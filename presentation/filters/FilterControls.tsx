@@ -1,16 +1,11 @@
-import close from 'ionicons/dist/svg/close.svg';
-import options from 'ionicons/dist/svg/options-outline.svg';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../components/Badge';
-import { Chip } from '../components/Chip';
 import { SideScroller } from '../components/SideScroller';
-import { deferred } from '../shell/deferred';
+import { useLayout } from '../hooks/useLayout';
 import { MyServicesChip } from '../watch/MyServicesChip';
+import { ActiveFilterChips } from './ActiveFilterChips';
 import type { FilterControlProps } from './filterProps';
-import { useFilterParts } from './useFilterParts';
-
-const FilterSheet = deferred(async () => (await import('./sheet/FilterSheet')).FilterSheet);
+import { FiltersButton } from './FiltersButton';
 
 interface Props extends FilterControlProps {
   /** The screen's own controls, before "My services". */
@@ -19,43 +14,25 @@ interface Props extends FilterControlProps {
   trailing?: ReactNode;
 }
 
-/** "My services" and "Filters" in a row, and beneath it a removable chip for each part that is set. */
+/** On a narrower screen, a leading control pushes the labelled Filters chip out of view. */
+const MIN_LABELLED_WIDTH = 375;
+
+/** "My services" and "Filters" in a row, above the active filters. */
 export function FilterControls({ leading, trailing, ...controls }: Props): ReactNode {
-  const { filter, onChange, omit } = controls;
-  const parts = useFilterParts(filter, omit);
-  const [editing, setEditing] = useState(false);
+  const { filter, onChange } = controls;
+  const isCompact = useLayout().screenWidth < MIN_LABELLED_WIDTH && Boolean(leading);
   return (
     <View>
-      <SideScroller>
+      <SideScroller gap={isCompact ? 'xs' : 'sm'}>
         {leading}
         <MyServicesChip
           on={filter.myServices ?? false}
           onChange={(myServices) => onChange({ ...filter, myServices })}
         />
-        <Chip
-          label="Filters"
-          aria-label={parts.length > 0 ? `Filters, ${parts.length} set` : 'Filters'}
-          icon={parts.length > 0 ? undefined : options}
-          trailing={<Badge count={parts.length} />}
-          onPress={() => setEditing(true)}
-        />
+        <FiltersButton {...controls} iconOnly={isCompact} />
         {trailing}
       </SideScroller>
-      {parts.length > 0 && (
-        <SideScroller>
-          {parts.map(({ field, label, rest }) => (
-            <Chip
-              key={`${field}/${label}`}
-              label={label}
-              aria-label={`Remove filter: ${label}`}
-              look={field === 'excludedGenres' ? 'plain' : 'selected'}
-              trailingIcon={close}
-              onPress={() => onChange(rest)}
-            />
-          ))}
-        </SideScroller>
-      )}
-      {editing && <FilterSheet {...controls} onClose={() => setEditing(false)} />}
+      <ActiveFilterChips {...controls} />
     </View>
   );
 }

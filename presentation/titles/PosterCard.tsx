@@ -24,6 +24,8 @@ const styles = StyleSheet.create({
 /** Cover lettering does not grow with the device's text size, so past this it gets a caption. */
 const LARGE_TEXT = 1.3;
 const NARROWEST_LETTERED_COVER = 80;
+/** On a narrower card, the year would be truncated beside a rank. */
+const MIN_WIDTH_FOR_RANK_AND_YEAR = 104;
 
 export function needsCaption(card: TitleCard, width: number): boolean {
   return (
@@ -36,6 +38,7 @@ export function needsCaption(card: TitleCard, width: number): boolean {
 export function PosterCard({ card, width, rank }: Props): ReactNode {
   const openTitle = useOpenTitle();
   const { spoken } = useAvailability(card);
+  const showsYear = rank === undefined || width >= MIN_WIDTH_FOR_RANK_AND_YEAR;
   return (
     <Tappable
       role="link"
@@ -58,7 +61,7 @@ export function PosterCard({ card, width, rank }: Props): ReactNode {
         )}
         <View style={styles.lines}>
           <AvailabilityLine card={card} small />
-          <RatingFacts rating={card.rating} facts={[card.year]} variant="small" />
+          <RatingFacts rating={card.rating} facts={showsYear ? [card.year] : []} variant="small" />
         </View>
       </View>
     </Tappable>

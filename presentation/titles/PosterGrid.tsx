@@ -69,16 +69,17 @@ interface Props
   extends RowProps, GridBars, Pick<FlashListProps<GridRow>, 'onEndReached' | 'onScroll'> {
   header?: ReactNode;
   footer?: ReactNode;
-  /** Stands across the grid after this many cards, when more follow. */
+  /** A full-width row after the first `after` cards. */
   divider?: { after: number; content: ReactNode };
   /** The grid goes back to its top when this changes. */
   subject?: string;
 }
 
-function rowsOf(cards: readonly TitleCard[], columns: number, divideAt = Infinity): GridRow[] {
-  const before = chunk(cards.slice(0, divideAt), columns);
-  const after = chunk(cards.slice(divideAt), columns);
-  return after.length > 0 ? [...before, 'divider', ...after] : before;
+function buildRows(cards: readonly TitleCard[], columns: number, dividerIndex?: number): GridRow[] {
+  if (dividerIndex === undefined) return chunk(cards, columns);
+  const before = chunk(cards.slice(0, dividerIndex), columns);
+  const after = chunk(cards.slice(dividerIndex), columns);
+  return [...before, 'divider', ...after];
 }
 
 export function PosterGrid({
@@ -105,7 +106,7 @@ export function PosterGrid({
       <FlashList
         ref={list}
         testID="poster-grid"
-        data={rowsOf(cards, columns, divider?.after)}
+        data={buildRows(cards, columns, divider?.after)}
         getItemType={(row) => (row === 'divider' ? row : 'cards')}
         renderItem={renderRow}
         renderScrollComponent={PinningScroller}

@@ -75,6 +75,7 @@ export function YearSlider({ filter, onChange }: FilterProps): ReactNode {
         inboundColor={colours.accentMark}
         outboundColor={colours.line}
         CustomThumb={Thumb}
+        testID="slider"
         style={styles.slider}
       />
     </FilterSection>
@@ -108,6 +109,7 @@ export function RuntimeSlider({ filter, onChange }: FilterProps): ReactNode {
         minimumTrackTintColor={colours.accentMark}
         maximumTrackTintColor={colours.line}
         CustomThumb={Thumb}
+        testID="slider"
         style={styles.slider}
       />
     </FilterSection>
