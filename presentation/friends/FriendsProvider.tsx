@@ -5,6 +5,7 @@ import type { Viewer } from '@/domain/services/Sessions';
 import { showToast } from '../components/toast/toast';
 import { usePorts } from '../di/AppPorts';
 import { useViewer } from '../di/ViewerContext';
+import { firstName } from './firstName';
 
 const Context = createContext<Circle | undefined>(undefined);
 
@@ -17,7 +18,7 @@ function announceArrivals({ inbox }: Circle, { preferences }: Viewer): () => voi
     const arrival = items.find(({ id, state }) => state === 'unread' && seen && !seen.has(id));
     seen = new Set([...(seen ?? []), ...items.map(({ id }) => id)]);
     if (!arrival || !preferences.getState().notifyRecommendations) return;
-    showToast(`${arrival.from.displayName} recommends ${arrival.titleName}`, {
+    showToast(`${firstName(arrival.from)} recommends ${arrival.titleName}`, {
       label: 'View',
       onPress: () => router.push(`/title/${arrival.imdbId}`),
     });

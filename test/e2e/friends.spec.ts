@@ -1,6 +1,7 @@
-import { seedShelf } from '@/dev/seedFriends';
+import { seedFriends, seedShelf } from '@/dev/seedFriends';
 import { seedList } from '@/dev/seedLists';
 import { seedEntries } from '@/dev/seedRecords';
+import { signUp } from '@/dev/testClient';
 import { friendCalls } from '@/domain/calls/friendCalls';
 import { expectAccessible } from './support/accessibility';
 import { expect, openAs, storedAt } from './support/app';
@@ -190,4 +191,18 @@ test('a person blocked from their request cannot find me until I unblock them in
   await expectAccessible(page);
   await clickButton(page, 'Unblock');
   await expect.poll(findViewer).toEqual({ username: viewer.username });
+});
+
+test('Back from a profile keeps the list’s scroll position', async ({ page }) => {
+  const viewer = await signUp();
+  await seedFriends(viewer.uid, 12);
+  await openAs(page, viewer, PEOPLE_PATH);
+  const lastRow = page.getByRole('link', { name: 'Friend 9,' });
+  await page.getByRole('link', { name: 'Friend 1,' }).hover();
+  await page.mouse.wheel(0, 1000);
+  await lastRow.click();
+  await expect(page.getByText('hasn’t made any lists')).toBeVisible();
+
+  await clickButton(page, 'Back');
+  await expect(lastRow).toBeInViewport();
 });

@@ -143,7 +143,7 @@ test('the Recommendations setting governs the banner and the tab’s badge', asy
   await expect(getEmptyInbox(page)).toBeVisible();
   await Promise.all([
     sendRecommendation(friend, viewer, 'Heat'),
-    expect(page.getByText('Bea Birch recommends Heat')).toBeVisible(),
+    expect(page.getByText('Bea recommends Heat')).toBeVisible(),
   ]);
   await expect(getFriendsTab(page)).toHaveText('Friends1');
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TitleCard } from '@/domain/entities/title';
+import { dotted, titleLength } from '@/domain/policies/wording';
 import { Bone } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stacks';
 import { Tappable } from '../../components/Tappable';
@@ -52,7 +53,7 @@ function CoverCell({ card, width, offersSave }: Props<TitleCard>): ReactNode {
       </Tappable>
       <Row style={styles.foot}>
         <Column fill>
-          <AvailabilityLine card={card} small />
+          <AvailabilityLine card={card} small lineCount={2} />
         </Column>
         {offersSave && (
           <View style={styles.save}>
@@ -65,7 +66,14 @@ function CoverCell({ card, width, offersSave }: Props<TitleCard>): ReactNode {
 }
 
 export function CompareCell({ card, width, offersSave }: Props<AwaitedCard>): ReactNode {
-  if (width >= NARROWEST_ROW) return <AwaitedTitleRow card={card} />;
+  if (width >= NARROWEST_ROW) {
+    return (
+      <AwaitedTitleRow
+        card={card}
+        facts={card ? dotted(card.year, titleLength(card)) : undefined}
+      />
+    );
+  }
   if (card) return <CoverCell card={card} width={width} offersSave={offersSave} />;
   if (card === null) return <UnknownTitle />;
   return (

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Comparison, Side } from '@/domain/policies/friends/compareWatchlists';
+import { RecyclingList } from '../../components/RecyclingList';
 import { useScrollPadding } from '../../components/Screen';
 import { Row } from '../../components/Stacks';
 import { Text } from '../../components/Text';
@@ -95,7 +95,7 @@ export function CompareTable({ comparison }: { comparison: Comparison }): ReactN
           </Row>
         ))}
       </View>
-      <FlashList
+      <RecyclingList
         data={rows}
         renderItem={({ item: row }) => (
           <View role="row" style={[styles.row, edges]}>

@@ -25,7 +25,7 @@ import { usePickTogether, type TogetherModel } from './usePickTogether';
 
 const TITLE = 'Pick together';
 /** The header, filters, facts, Why and buttons together. The cover gets the remaining height. */
-const FIXED_CONTENT_HEIGHT = 470;
+const FIXED_CONTENT_HEIGHT = 440;
 
 const styles = StyleSheet.create({
   body: { paddingTop: SPACE.sm },

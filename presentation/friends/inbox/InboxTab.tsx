@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { Notice } from '../../components/Notice';
+import { RecyclingList } from '../../components/RecyclingList';
 import { useScrollPadding } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Bone, Skeleton } from '../../components/Skeleton';
@@ -85,7 +85,7 @@ export function InboxTab({ onFindFriends, onMenu }: Props): ReactNode {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}

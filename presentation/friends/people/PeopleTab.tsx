@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import at from 'ionicons/dist/svg/at-outline.svg';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { matchFriends } from '@/domain/policies/friends/matchFriends';
 import { countOf } from '@/domain/policies/wording';
 import { Divider } from '../../components/Divider';
 import { Notice } from '../../components/Notice';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Gutters, useScrollPadding } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -67,14 +67,13 @@ export function PeopleTab({ focusSearch, onMenu }: Props): ReactNode {
           onChangeText={setTyped}
         />
       </Gutters>
-      <FlashList
+      <RecyclingList
         data={shown}
         keyExtractor={(friend) => friend.uid}
         renderItem={({ item }) => (
           <FriendRow friend={item} pageIds={getOverlapPage(friends, item)} cardOf={cardOf} />
         )}
         ItemSeparatorComponent={Divider}
-        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListHeaderComponent={

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { countOf, dotted } from '@/domain/policies/wording';
 import { BackHeader } from '../../components/BackHeader';
 import { Divider } from '../../components/Divider';
 import { Notice } from '../../components/Notice';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Screen, useScrollPadding } from '../../components/Screen';
 import { Column } from '../../components/Stacks';
 import { Text } from '../../components/Text';
@@ -50,7 +50,7 @@ function ListOfFriend({ friend }: FriendProps): ReactNode {
   return (
     <Screen title={name}>
       <BackHeader fallback={`/friends/${friend.uid}`} />
-      <FlashList
+      <RecyclingList
         data={shown}
         keyExtractor={(imdbId) => imdbId}
         renderItem={({ item }) => <AwaitedTitleRow card={cardOf(item)} />}
