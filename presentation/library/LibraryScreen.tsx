@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import chart from 'ionicons/dist/svg/stats-chart.svg';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { countByStatus } from '@/domain/policies/library/entryFilter';
 import { Chip } from '../components/Chip';
 import { Divider } from '../components/Divider';
+import { IconButton } from '../components/IconButton';
 import { Gutters, Screen } from '../components/Screen';
 import { TextTabs } from '../components/TextTabs';
 import { useViewer } from '../di/ViewerContext';
@@ -16,6 +18,14 @@ import { EntryList } from './EntryList';
 import { STATUS_LOOKS } from './statusLooks';
 import { useDefaultTab } from './useDefaultTab';
 import { STATUS_TABS, useLibraryParams } from './useLibraryParams';
+
+/** Above this font scale, a labelled chip would truncate the screen's title. */
+const MAX_CHIP_FONT_SCALE = 1.3;
+
+function TasteButton(): ReactNode {
+  const Control = useWindowDimensions().fontScale > MAX_CHIP_FONT_SCALE ? IconButton : Chip;
+  return <Control label="Your taste" icon={chart} onPress={() => router.push('/library/taste')} />;
+}
 
 export function LibraryScreen(): ReactNode {
   const { store } = useViewer();
@@ -33,7 +43,7 @@ export function LibraryScreen(): ReactNode {
     <Screen title="Library">
       <Gutters>
         <TabHeader title="Library">
-          <Chip label="Your taste" icon={chart} onPress={() => router.push('/library/taste')} />
+          <TasteButton />
         </TabHeader>
         <TextTabs<typeof tab>
           label="Library"

@@ -4,7 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { LibraryEntry } from '@/domain/entities/libraryEntry';
 import type { TitleCard } from '@/domain/entities/title';
-import { progressOf, seasonCount, stepEpisode } from '@/domain/policies/library/progress';
+import {
+  getSeasonFraction,
+  progressOf,
+  seasonCount,
+  stepEpisode,
+} from '@/domain/policies/library/progress';
 import { dotted, titleLength } from '@/domain/policies/wording';
 import { Chip } from '../components/Chip';
 import { Column, Row } from '../components/Stacks';
@@ -29,7 +34,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingRight: SPACE.xs,
   },
-  facts: { columnGap: SPACE.xs },
+  facts: { columnGap: SPACE.sm },
   step: { maxWidth: '36%' },
 });
 
@@ -93,11 +98,17 @@ export function WatchingRow({ children, ...props }: Props & { children: ReactNod
           </Text>
           <Row wrap style={styles.facts}>
             <Text variant="caption" tone="muted">
-              {facts && `${facts} ·`}
+              {facts}
             </Text>
             <AvailabilityLine card={card} />
           </Row>
-          {seasons !== undefined && <SeasonBar season={season} seasons={seasons} />}
+          {seasons !== undefined && (
+            <SeasonBar
+              season={season}
+              seasons={seasons}
+              fraction={getSeasonFraction(card, { season, episode })}
+            />
+          )}
         </Column>
       </Tappable>
       <NextStep {...props} />

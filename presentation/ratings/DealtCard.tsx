@@ -18,8 +18,8 @@ import { AvailabilityLine } from '../watch/AvailabilityLine';
 import { Stars } from './Stars';
 import type { RatingDeck } from './useRatingDeck';
 
-/** What the screen needs for everything but the cover. */
-const AROUND_COVER = 460;
+/** The height of everything but the cover. Only the text part grows with the font scale. */
+const RESERVED_HEIGHT = { fixed: 220, text: 240 };
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
@@ -30,7 +30,9 @@ const styles = StyleSheet.create({
 
 function useCoverWidth(): number {
   const { top, bottom } = useSafeAreaInsets();
-  return clamp((useWindowDimensions().height - top - bottom - AROUND_COVER) / 1.5, 84, 260);
+  const { height, fontScale } = useWindowDimensions();
+  const reservedHeight = top + bottom + RESERVED_HEIGHT.fixed + RESERVED_HEIGHT.text * fontScale;
+  return clamp((height - reservedHeight) / 1.5, 84, 260);
 }
 
 /** A card leaves the moment it is answered, so this is where the viewer sees what they tapped. */

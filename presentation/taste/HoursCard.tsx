@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Taste } from '@/domain/policies/taste';
 import { countOf } from '@/domain/policies/wording';
-import { Column } from '../components/Stacks';
+import { Column, Row } from '../components/Stacks';
 import { Text } from '../components/Text';
 import { RADIUS, SPACE } from '../constants/metrics';
 import type { Artwork } from '../covers/artwork';
@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   art: { position: 'absolute', right: 0, bottom: 0 },
+  hours: { alignItems: 'baseline', columnGap: SPACE.xs },
   ink: { color: INKS.pale },
 });
 
@@ -45,12 +46,14 @@ export function HoursCard({ taste }: { taste: Taste }): ReactNode {
         <View aria-hidden style={styles.art}>
           <ArtworkSvg artwork={PROFILES} width={PROFILES.width} height={PROFILES.height} />
         </View>
-        <Text variant="figure" style={styles.ink}>
-          {hours.toLocaleString('en')}
-          <Text variant="heading" style={styles.ink}>
-            {hours === 1 ? ' hour' : ' hours'}
+        <Row wrap style={styles.hours}>
+          <Text variant={hours < 10_000 ? 'figure' : 'display'} style={styles.ink}>
+            {hours.toLocaleString('en')}
           </Text>
-        </Text>
+          <Text variant="heading" style={styles.ink}>
+            {hours === 1 ? 'hour' : 'hours'}
+          </Text>
+        </Row>
         <Text variant="captionBold" style={styles.ink}>
           {countOf(taste.titles, 'title')} watched
           {days > 0 && `,\n${countOf(days, 'day')} in the dark`}

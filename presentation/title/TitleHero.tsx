@@ -69,7 +69,7 @@ export function TitleHero({ card }: { card: TitleCard }): ReactNode {
       art={<Backdrop title={card} width={screenWidth} height={artHeight + top} headroom={top} />}
       cover={<Cover title={card} width={coverWidth} radius={COVER_RADIUS} />}
     >
-      <Text variant={size} level={1} numberOfLines={3} style={styles.name}>
+      <Text variant={size} level={1} numberOfLines={5} style={styles.name}>
         {card.name}
       </Text>
       <RatingFacts rating={card.rating} facts={[card.year, length]} />

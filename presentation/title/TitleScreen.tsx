@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { TitleCard } from '@/domain/entities/title';
 import { Divider } from '../components/Divider';
 import { FadeIn } from '../components/FadeIn';
@@ -25,19 +25,24 @@ import { WhereToWatch } from './WhereToWatch';
 
 type BodyProps = TitleModel & { card: TitleCard };
 
+const MIN_ACTION_WIDTH = 136;
+
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start', paddingVertical: SPACE.sm },
   side: { width: '38%', minWidth: 328 },
-  action: { flexGrow: 1, flexBasis: 136 },
 });
 
 function ShareActions({ card }: { card: TitleCard }): ReactNode {
+  const actionStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_ACTION_WIDTH * useWindowDimensions().fontScale,
+  };
   return (
     <Row wrap gap="sm">
-      <Column style={styles.action}>
+      <Column style={actionStyle}>
         <AddToListButton card={card} />
       </Column>
-      <Column style={styles.action}>
+      <Column style={actionStyle}>
         <RecommendButton card={card} />
       </Column>
     </Row>

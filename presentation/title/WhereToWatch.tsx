@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { OffersByCountry } from '@/domain/entities/offer';
 import type { TitleCard } from '@/domain/entities/title';
 import { isLive, verdictFor } from '@/domain/policies/whereToWatch';
@@ -26,13 +26,14 @@ interface Props {
 
 export function WhereToWatch({ card, worldwide, undated }: Props): ReactNode {
   const { context } = useWatchContext();
+  const { fontScale } = useWindowDimensions();
   const painted = useAfterFirstPaint();
   const verdict = verdictFor(card, context);
   const offers = verdict.offer ? card.offers.filter((offer) => isLive(offer, context.today)) : [];
   return (
     <View role="region" aria-label="Where to watch" style={{ marginVertical: -SPACE.xs }}>
-      <Row spread gap="sm" style={{ minHeight: HEIGHT.control }}>
-        <Text variant="heading" level={2} maxFontSizeMultiplier={1.3} style={{ flexShrink: 0 }}>
+      <Row spread wrap={fontScale > 1} style={{ minHeight: HEIGHT.control, columnGap: SPACE.sm }}>
+        <Text variant="heading" level={2} style={{ flexShrink: 0 }}>
           Where to watch
         </Text>
         {painted && <CountryCheck undated={undated} />}

@@ -51,7 +51,7 @@ export function StreamsAbroad({ offers }: { offers: OffersByCountry }): ReactNod
     return <Text tone="muted">We know of no other country where it streams.</Text>;
   }
   return (
-    <Column gap="md" style={{ paddingBottom: SPACE.xs }}>
+    <Column gap="md" style={{ paddingVertical: SPACE.xs }}>
       <Text variant="overline" tone="faint" level={3}>
         Streams in other countries
       </Text>

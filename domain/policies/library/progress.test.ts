@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { stepEpisode, stepSeason } from './progress';
+import { getSeasonFraction, stepEpisode, stepSeason } from './progress';
 
 const severance = { totalSeasons: 2, episodeCounts: [9, 10] };
 const at = (season, episode) => ({ season, episode });
@@ -30,4 +30,12 @@ it('counts on where the catalogue does not know the end', () => {
 it('lets a viewer step back from past the end of a catalogue that shrank', () => {
   expect(stepSeason(severance, at(4, 3), -1)).toEqual(at(3, 1));
   expect(stepEpisode(severance, at(2, 14), -1)).toEqual(at(2, 13));
+});
+
+it.each([
+  [at(2, 4), 0.4],
+  [at(2, 99), 1],
+  [at(3, 2), 1],
+])('gives %j a season fraction of %d', (progress, expectedFraction) => {
+  expect(getSeasonFraction(severance, progress)).toBe(expectedFraction);
 });

@@ -25,6 +25,11 @@ function episodeCount(series: Series, season: number): number | undefined {
   return series.episodeCounts?.[season - 1] || undefined;
 }
 
+/** The share of the current season reached, up to 1. It is 1 if the episode count is unknown. */
+export function getSeasonFraction(series: Series, { season, episode }: Progress): number {
+  return Math.min(1, episode / (episodeCount(series, season) ?? episode));
+}
+
 /** The first episode of the next or the previous season, if there is one. */
 export function stepSeason(series: Series, from: Progress, step: Step): Progress | undefined {
   const season = from.season + step;
