@@ -1,5 +1,6 @@
 import type { TitleReference } from '@/domain/calls/historyCalls';
 import type { TitleCard } from '@/domain/entities/title';
+import { foldName } from '@/domain/policies/foldName';
 import { applyDestination } from './destination';
 import type { HistoryFile, HistoryRow, SkippedRow } from './historyFile';
 import { getTitleKey, type TitleMatches } from './matchHistory';
@@ -27,6 +28,14 @@ export interface ClassifiedRows {
   ambiguousTitles: AmbiguousTitle[];
   /** The cards of the matched rows, by IMDb id. */
   cards: ReadonlyMap<string, TitleCard>;
+}
+
+/** Services often date a film a year apart, by its festival premiere or by its general release. */
+export function differsOnlyInYear({ title, candidates }: AmbiguousTitle): boolean {
+  const [candidate] = candidates;
+  if (candidates.length > 1 || candidate?.type !== 'movie' || title.imdbId || !title.year)
+    return false;
+  return foldName(candidate.name) === foldName(title.name ?? '');
 }
 
 export function classifyRows(

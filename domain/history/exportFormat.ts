@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { MAX_TITLE_NAME_LENGTH } from '@/domain/calls/historyCalls';
 import { libraryEntrySchema } from '@/domain/entities/libraryEntry';
 import { listItemSchema } from '@/domain/entities/namedList';
 import { instantSchema } from '@/domain/entities/primitives';
@@ -8,7 +9,10 @@ export const EXPORT_FORMAT = 'houselights-export';
 export const EXPORT_VERSION = 1;
 
 /** For people and other apps that read the file. Import uses only the IMDb id. */
-const titleLabelSchema = z.object({ name: z.string().optional(), year: z.number().optional() });
+const titleLabelSchema = z.object({
+  name: z.string().max(MAX_TITLE_NAME_LENGTH).optional(),
+  year: z.number().int().optional(),
+});
 export type TitleLabel = z.infer<typeof titleLabelSchema>;
 
 export const exportedEntrySchema = libraryEntrySchema

@@ -11,6 +11,9 @@ export const HISTORY_LIMITS = {
 };
 type LimitName = keyof typeof HISTORY_LIMITS;
 
+/** Parsing yields to the event loop after this many rows, so that the screen stays responsive. */
+export const ROWS_PER_TASK = 500;
+
 /** "50 MB", "100,000 rows" */
 export function formatLimit(limitName: LimitName): string {
   const limit = HISTORY_LIMITS[limitName];

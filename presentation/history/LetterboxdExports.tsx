@@ -18,6 +18,11 @@ export function LetterboxdExports(): ReactNode {
   const saveFile = useSaveFile();
   const entries = useWatchable(store.entries);
   const cards = useWatchable(catalogue.cards);
+  const unknownIds = useWatchable(catalogue.unknownIds);
+  // Without its card, a title has no name, and a series cannot be told from a film.
+  const isLoadingCards = entries.some(
+    ({ imdbId }) => !cards.has(imdbId) && !unknownIds.has(imdbId),
+  );
   const csvExports = createLetterboxdExports(entries, cards);
   if (csvExports.length === 0) {
     return (
@@ -32,14 +37,16 @@ export function LetterboxdExports(): ReactNode {
             key={`${status} ${partNumber}`}
             label={partNumber ? `${LABELS[status]}, part ${partNumber}` : LABELS[status]}
             detail={dotted(countOf(filmCount, 'film'), status === 'watched' && 'ratings and dates')}
+            disabled={isLoadingCards}
             trailing={<Icon glyph={downloadIcon} size={22} tone="accentText" />}
             onPress={() => saveFile(createFile())}
           />
         ))}
       </SettingsGroup>
       <Footnote>
-        CSV files for Letterboxd’s importer, or a spreadsheet. Series and private notes are left
-        out.
+        {isLoadingCards
+          ? 'Waiting for the names of your titles, which needs a connection.'
+          : 'CSV files for Letterboxd’s importer, or a spreadsheet. Series and private notes are left out.'}
       </Footnote>
     </Column>
   );

@@ -24,7 +24,7 @@ const HOUSELIGHTS: CsvLayout = {
   required: ['imdbId', 'title'],
   optional: [
     ...['year', 'rating', 'watchedDate'],
-    ...['status', 'date', 'season', 'episode', 'list', 'note'],
+    ...['status', 'date', 'season', 'episode', 'list', 'position', 'note'],
   ],
   otherNames: { date: ['AddedDate'] },
 };
@@ -45,7 +45,7 @@ const LETTERBOXD_LIST_ITEMS: CsvLayout = {
 /** The one-row table that names a Letterboxd list, above its items. */
 export const LETTERBOXD_LIST_DETAILS: CsvLayout = {
   source: 'Letterboxd',
-  required: ['date', 'name', 'url', 'description'],
+  required: ['date', 'name', 'tags', 'url', 'description'],
 };
 
 export const CSV_LAYOUTS = [

@@ -1,10 +1,14 @@
-import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { strFromU8, unzipSync, type UnzipFileInfo } from 'fflate';
 import { Refusal } from '@/domain/calls/Refusal';
 import { assertWithinLimit } from '../historyLimits';
 
-interface Archive {
-  /** The content of each CSV and JSON member, by path. */
-  members: Record<string, Uint8Array>;
+export interface RawFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface RawFiles {
+  rawFiles: RawFile[];
   ignoredFileNames: string[];
 }
 
@@ -15,9 +19,11 @@ const IGNORED_DIRECTORY = /(^|[/\\])(deleted|orphaned|likes)[/\\]/i;
 /** Excel, OpenDocument and Numbers workbooks are ZIP archives with these members. */
 const WORKBOOK_MEMBER = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 
+/** The signatures of a ZIP's first member, and of an empty ZIP. */
+const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
+
 export function isArchive(bytes: Uint8Array): boolean {
-  const [first, second, third = 0] = bytes;
-  return first === 0x50 && second === 0x4b && third < 0x09;
+  return ZIP_SIGNATURES.includes(strFromU8(bytes.subarray(0, 4)));
 }
 
 /** Sizes are checked from the archive's directory, before any member is inflated. */
@@ -32,7 +38,7 @@ function listMembers(bytes: Uint8Array): UnzipFileInfo[] {
   return members;
 }
 
-function extractDataFiles(bytes: Uint8Array): Archive {
+function extractDataFiles(bytes: Uint8Array): RawFiles {
   const includedNames = new Set<string>();
   const ignoredFileNames: string[] = [];
   let unzippedByteCount = 0;
@@ -53,10 +59,11 @@ function extractDataFiles(bytes: Uint8Array): Archive {
   }
   assertWithinLimit('unzippedBytes', unzippedByteCount);
   const members = unzipSync(bytes, { filter: ({ name }) => includedNames.has(name) });
-  return { members, ignoredFileNames };
+  const rawFiles = Object.entries(members).map(([name, content]) => ({ name, bytes: content }));
+  return { rawFiles, ignoredFileNames };
 }
 
-export function extractArchive(bytes: Uint8Array): Archive {
+export function extractArchive(bytes: Uint8Array): RawFiles {
   try {
     return extractDataFiles(bytes);
   } catch (error) {

@@ -2,14 +2,12 @@ import { delay } from 'es-toolkit/promise';
 import { readTable, type TableRow } from '@/domain/files/readTable';
 import { inferDestination } from '../destination';
 import type { HistoryFile, SourceList } from '../historyFile';
-import { assertWithinLimit } from '../historyLimits';
+import { assertWithinLimit, ROWS_PER_TASK } from '../historyLimits';
 import { createDayParser } from './csvCells';
 import { CSV_LAYOUTS, LETTERBOXD_LIST_DETAILS, type CsvLayout } from './csvLayouts';
 import { toNoonInstant } from './entryFields';
 import { InvalidRowError, parseCsvRow } from './parseCsvRow';
 
-/** Parsing yields to the event loop this often, so that the screen stays responsive. */
-const ROWS_PER_TASK = 2000;
 /** A file with any of these columns states the status of its rows. */
 const STATUS_COLUMNS = ['status', 'watchedDate', 'rating'];
 

@@ -1,9 +1,10 @@
 import { isPlainObject } from 'es-toolkit/predicate';
+import { delay } from 'es-toolkit/promise';
 import { z } from 'zod/v3';
 import { Refusal } from '@/domain/calls/Refusal';
 import { deriveListName, getBaseName, inferDestination } from '../destination';
 import type { HistoryFile, SourceList } from '../historyFile';
-import { assertWithinLimit } from '../historyLimits';
+import { assertWithinLimit, ROWS_PER_TASK } from '../historyLimits';
 import { parseTraktItem } from './parseTraktItem';
 
 const MEDIA_KEYS = ['movie', 'show'];
@@ -42,7 +43,11 @@ function listItems(json: unknown): unknown[] {
   return isPlainObject(json) ? Object.values(json).flatMap(listItems) : [];
 }
 
-export function readTraktFile(name: string, json: unknown, listNames: TraktListNames): HistoryFile {
+export async function readTraktFile(
+  name: string,
+  json: unknown,
+  listNames: TraktListNames,
+): Promise<HistoryFile> {
   const items = listItems(json);
   assertWithinLimit('rows', items.length);
   const file: HistoryFile = { name, source: 'Trakt', rows: [], skippedRows: [] };
@@ -53,6 +58,7 @@ export function readTraktFile(name: string, json: unknown, listNames: TraktListN
 
   const list = findList(name, listNames);
   for (const [index, item] of items.entries()) {
+    if (index % ROWS_PER_TASK === 0) await delay(0);
     const result = hasAnyKey([item], HISTORY_KEYS)
       ? parseTraktItem(item)
       : { reason: 'It is not a viewing, a rating or part of a list.' };

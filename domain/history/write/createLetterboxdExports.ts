@@ -17,10 +17,20 @@ export interface LetterboxdExport {
   createFile: () => TextFile;
 }
 
+/** A film that is due for a rewatch is in both files, so that its rating and date are exported. */
+function belongsInFile(entry: LibraryEntry, status: ExportedStatus): boolean {
+  if (status === 'watchlist') return entry.status !== 'watched';
+  return entry.status === 'watched' || Boolean(entry.watchedOn ?? entry.userRating);
+}
+
 /** Notes are private, and Letterboxd would publish them as reviews, so they are left out. */
-function toRecord(entry: LibraryEntry, card: TitleCard | undefined): object {
+function toRecord(
+  status: ExportedStatus,
+  entry: LibraryEntry,
+  card: TitleCard | undefined,
+): object {
   const film = { imdbID: entry.imdbId, Title: card?.name, Year: card && releaseYear(card) };
-  if (entry.status === 'watchlist') return film;
+  if (status === 'watchlist') return film;
   return { ...film, Rating: getExactRating(entry), WatchedDate: entry.watchedOn };
 }
 
@@ -31,7 +41,7 @@ export function createLetterboxdExports(
 ): LetterboxdExport[] {
   const films = entries.filter(({ imdbId }) => cards.get(imdbId)?.type !== 'series');
   return (['watched', 'watchlist'] as const).flatMap((status) => {
-    const withStatus = films.filter((entry) => entry.status === status);
+    const withStatus = films.filter((entry) => belongsInFile(entry, status));
     const parts = chunk(sortBy(withStatus, ['addedAt']), MAX_FILMS_PER_FILE);
     return parts.map((part, index): LetterboxdExport => {
       const partNumber = parts.length > 1 ? index + 1 : undefined;
@@ -42,7 +52,7 @@ export function createLetterboxdExports(
         createFile: () => ({
           name: `houselights-${status}${partNumber ? `-${partNumber}` : ''}.csv`,
           mimeType: 'text/csv',
-          text: formatCsv(part.map((entry) => toRecord(entry, cards.get(entry.imdbId)))),
+          text: formatCsv(part.map((entry) => toRecord(status, entry, cards.get(entry.imdbId)))),
         }),
       };
     });

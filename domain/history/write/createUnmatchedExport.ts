@@ -1,4 +1,4 @@
-import { groupBy, uniq } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array';
 import { utcDay } from '@/domain/policies/calendar';
 import type { TextFile } from '@/domain/services/FileTransfer';
 import type { HistoryRow } from '../historyFile';
@@ -13,8 +13,8 @@ const BYTE_ORDER_MARK = '\uFEFF';
 function toRecords(titleRows: HistoryRow[]): object[] {
   const { imdbId, name, year } = titleRows[0]?.title ?? {};
   const fields = mergeRows(titleRows);
-  const listNames = uniq(titleRows.flatMap((row) => row.list?.name ?? []));
-  return (listNames.length > 0 ? listNames : ['']).map((listName) => ({
+  const listRows = titleRows.filter((row) => row.list);
+  return (listRows.length > 0 ? listRows : [undefined]).map((listRow) => ({
     Title: name,
     Year: year,
     imdbID: imdbId,
@@ -24,7 +24,8 @@ function toRecords(titleRows: HistoryRow[]): object[] {
     AddedDate: fields.addedAt === undefined ? undefined : utcDay(fields.addedAt),
     Season: fields.season,
     Episode: fields.episode,
-    List: listName,
+    List: listRow?.list?.name,
+    Position: listRow?.position,
     Note: fields.note,
   }));
 }

@@ -39,8 +39,9 @@ export function matchTitle(
   );
   const exact = sameName.filter(hasSameYear);
 
-  // A reference with another IMDb id may be a namesake that the catalogue lacks.
-  if (exact.length === 1 && !imdbId) return { title: exact[0], candidates: [] };
+  // A reference with another IMDb id is most likely a namesake that the catalogue lacks.
+  if (imdbId) return { candidates: exact.slice(0, MAX_CANDIDATES) };
+  if (exact.length === 1) return { title: exact[0], candidates: [] };
   const candidates = uniq([...exact, ...sameName, ...similar.filter(hasSameYear)]);
   return { candidates: candidates.slice(0, MAX_CANDIDATES) };
 }

@@ -51,8 +51,8 @@ export function ImportPreview({ history, onConfirm, onRestart }: Props): ReactNo
   return (
     <StepLayout footer={canImport ? confirmFooter : restartButton}>
       <PreviewHeader draft={draft} />
-      <DestinationCards files={files} onChange={draft.setDestination} />
       <RowCounts draft={draft} ignoredFileNames={history.ignoredFileNames} />
+      <DestinationCards files={files} onChange={draft.setDestination} />
       <ListSelection listPlans={plan.lists} onToggle={draft.toggleList} />
       {canImport && <ImportNotes plan={plan} summary={summary} />}
       {canImport && restartButton}

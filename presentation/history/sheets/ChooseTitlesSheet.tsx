@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import type { TitleCard } from '@/domain/entities/title';
-import type { AmbiguousTitle, Selections } from '@/domain/history/classifyRows';
+import {
+  differsOnlyInYear,
+  type AmbiguousTitle,
+  type Selections,
+} from '@/domain/history/classifyRows';
 import { countOf, dotted, titleSummary } from '@/domain/policies/wording';
 import { Button } from '../../components/Button';
 import { MenuRow } from '../../components/MenuRow';
@@ -16,7 +20,7 @@ import { PagedRows } from './PagedRows';
 
 const PAGE_SIZE = 20;
 
-/** Namesakes often differ in nothing else that the catalogue knows than their vote count. */
+/** The vote count is often the only fact that distinguishes two namesakes. */
 function describeCandidate(card: TitleCard): string {
   const votes = card.votes ? countOf(card.votes, 'vote') : undefined;
   const distinction = dotted(card.directors?.[0] ?? card.genres.slice(0, 2).join(', '), votes);
@@ -65,11 +69,11 @@ interface Props {
 }
 
 export function ChooseTitlesSheet({ titles, selections, onSelect, onClose }: Props): ReactNode {
-  const withOneCandidate = titles.filter(
-    ({ key, candidates }) => candidates.length === 1 && !selections.has(key),
+  const oneYearOff = titles.filter(
+    (title) => !selections.has(title.key) && differsOnlyInYear(title),
   );
-  const selectOnlyCandidates = (): void =>
-    onSelect(withOneCandidate.map(({ key, candidates }) => [key, candidates[0] ?? null]));
+  const acceptOneYearOff = (): void =>
+    onSelect(oneYearOff.map(({ key, candidates }) => [key, candidates[0] ?? null]));
   return (
     <Sheet
       title="Which did you mean?"
@@ -77,12 +81,12 @@ export function ChooseTitlesSheet({ titles, selections, onSelect, onClose }: Pro
       onClose={onClose}
       footer={
         <>
-          {withOneCandidate.length > 1 && (
+          {oneYearOff.length > 1 && (
             <Button
               small
               kind="secondary"
-              label={`Accept all ${withOneCandidate.length} with one suggestion`}
-              onPress={selectOnlyCandidates}
+              label={`Accept ${oneYearOff.length} films that are just a year off`}
+              onPress={acceptOneYearOff}
             />
           )}
           <Button label="Done" onPress={onClose} />
