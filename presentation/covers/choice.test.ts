@@ -45,6 +45,10 @@ describe('chooseMotif', () => {
     expect(titlesOf(['Action', 'Drama']).map(chooseMotif)).not.toContain('chase');
   });
 
+  it('keeps horror props from a true story', () => {
+    expect(titlesOf(['Documentary', 'Horror']).map(chooseMotif)).not.toContain('haunt');
+  });
+
   it('lets a chosen motif overrule the draw', () => {
     expect(chooseMotif({ ...titlesOf(['Western'])[0], motif: 'orbit' })).toBe('orbit');
   });

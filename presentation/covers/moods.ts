@@ -41,7 +41,7 @@ export function moodOf(genres: readonly Genre[]): Mood {
   const isDark = !isForChildren && hasAny('Horror', 'Crime', 'Thriller', 'Film-Noir');
 
   const avoided = mayBeGrave ? [...COMIC] : [];
-  if (isTrueStory) avoided.push('target');
+  if (isTrueStory) avoided.push('target', 'haunt', 'slasher');
   const allows: Mood['allows'] = (motif) => !avoided.includes(motif);
   if (isForChildren) {
     avoided.push('caper', ...MENACING);

@@ -10,11 +10,19 @@ import type { PickModel } from './usePick';
 
 const WIDEN = 'Widen your filters.';
 
+interface Props {
+  model: PickModel;
+  /** Omits the drawing, which would push the button off a short screen. */
+  compact: boolean;
+}
+
 /** Says why there is no suggestion, and offers the one step that brings some back. */
-export function NothingToPick(model: PickModel): ReactNode {
+export function NothingToPick({ model, compact }: Props): ReactNode {
   const { source, setSource, filter, setFilter, restartWatchlist } = model;
   const { widerFilter } = model.pool;
   const { serviceOf } = useWatchContext();
+  const searchDrawing = !compact && <SearchBeam />;
+  const emptyDrawing = !compact && <EmptySeat />;
 
   if (widerFilter) {
     const nameOf = (serviceId: string): string => serviceOf(serviceId).name;
@@ -25,7 +33,7 @@ export function NothingToPick(model: PickModel): ReactNode {
     );
     return (
       <Notice
-        drawing={<SearchBeam />}
+        drawing={searchDrawing}
         headline={WIDEN}
         detail="Nothing is left that matches them all."
       >
@@ -39,7 +47,7 @@ export function NothingToPick(model: PickModel): ReactNode {
   if (source === 'forYou') {
     return (
       <Notice
-        drawing={<SearchBeam />}
+        drawing={searchDrawing}
         headline={WIDEN}
         detail="You have saved or passed over every title that we know."
       >
@@ -50,18 +58,18 @@ export function NothingToPick(model: PickModel): ReactNode {
   const pickFromAll = <Button label="Pick from everything" onPress={() => setSource('forYou')} />;
   if (source === 'gems') {
     return (
-      <Notice drawing={<SearchBeam />} headline={WIDEN} detail="There are no hidden gems left.">
+      <Notice drawing={searchDrawing} headline={WIDEN} detail="There are no hidden gems left.">
         {pickFromAll}
       </Notice>
     );
   }
   return restartWatchlist ? (
-    <Notice drawing={<EmptySeat />} headline="That’s your whole watchlist">
+    <Notice drawing={emptyDrawing} headline="That’s your whole watchlist">
       <Button label="Go through it again" onPress={restartWatchlist} />
     </Notice>
   ) : (
     <Notice
-      drawing={<EmptySeat />}
+      drawing={emptyDrawing}
       headline="Nothing to pick from yet"
       detail="Save titles to your watchlist, and we’ll choose between them."
     >

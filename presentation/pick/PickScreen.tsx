@@ -17,7 +17,7 @@ const MAX_WIDTH = 900;
 function Outcome({ model, plan }: { model: PickModel; plan: StagePlan }): ReactNode {
   const { answers, pool, setSource, invitesRatings } = model;
   if (answers) return <Stage answers={answers} plan={plan} invitesRatings={invitesRatings} />;
-  if (pool.shortlist()) return <NothingToPick {...model} />;
+  if (pool.shortlist()) return <NothingToPick model={model} compact={plan.shape === 'squat'} />;
   if (!pool.retry) return <StageSkeleton plan={plan} />;
   return (
     <OfflineNotice

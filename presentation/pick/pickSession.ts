@@ -19,3 +19,8 @@ export function pickSessionOf(store: ViewerStore): StoreApi<PickSession> {
   sessions.set(store, session);
   return session;
 }
+
+/** Keeps `imdbId` on screen, and generates the random number for the next draw. */
+export function holdTitle(session: StoreApi<PickSession>, imdbId: string): void {
+  session.setState({ heldId: imdbId, roll: Math.random() });
+}

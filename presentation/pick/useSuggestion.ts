@@ -10,7 +10,7 @@ import { useViewer } from '../di/ViewerContext';
 import { callQuery } from '../hooks/useCall';
 import { useWatchable } from '../hooks/useWatchable';
 import { useWatchContext } from '../watch/WatchContextProvider';
-import { pickSessionOf } from './pickSession';
+import { holdTitle, pickSessionOf } from './pickSession';
 import type { Pool } from './pool';
 
 export interface Suggestion {
@@ -36,7 +36,7 @@ export function useSuggestion(
   const shownId = card?.imdbId;
   const isHeld = shownId === heldId;
   useEffect(() => {
-    if (shownId && !isHeld) session.setState({ heldId: shownId, roll: Math.random() });
+    if (shownId && !isHeld) holdTitle(session, shownId);
   }, [shownId, isHeld, session]);
 
   const nextId = draw(topTen(shortlist(shownId) ?? [], likedGenres, context), roll)?.imdbId;

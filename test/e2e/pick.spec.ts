@@ -101,6 +101,8 @@ test('acceptance 9: with every candidate in the library, Pick says "Widen your f
 
   await expect(page.getByRole('heading', { name: 'Widen your filters.' })).toBeVisible();
   await expectAccessible(page);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByRole('button', { name: /^Drop/ })).toBeInViewport({ ratio: 0.99 });
   await press(page, 'Drop “Up to 1h 30m”');
   await expect(pickOn(page)).toBeVisible();
   await expect(page).toHaveURL(/\/pick\?type=movie$/);

@@ -1,17 +1,5 @@
 import { cloud, drawSun } from './figures';
-import {
-  box,
-  disc,
-  FAR,
-  ground,
-  oval,
-  path,
-  polar,
-  polygon,
-  polyline,
-  repeat,
-  roundedBox,
-} from './geometry';
+import { box, disc, FAR, ground, oval, path, polar, polygon, polyline, repeat } from './geometry';
 import { emblem, fill, landscape, type Scene, stroke } from './scene';
 
 export const helicopter: Scene = ({ lead, support, deep, pale }, dice) => {
@@ -21,7 +9,7 @@ export const helicopter: Scene = ({ lead, support, deep, pale }, dice) => {
     polygon([-4, -13], [-70, -7], [-80, -28], [-88, -28], [-82, 4], [-4, 18]) +
     box(16, -34, 8, 16);
   return emblem(
-    fill(lead, drawSun(dice, 0, 0, 86)),
+    fill(lead, disc(0, 0, 86)),
     fill(support, cloud(-100, 66) + cloud(38, -52)),
     fill(deep, body, pitch),
     stroke(deep, 4.5, 'M-46 -35H86M6 26L2 42M38 26L42 42M-14 42H56L64 36', pitch),
