@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { STACK_PROPS } from './navigatorProps';
 
-/** Screens draw their own headers. */
 export function PlainStack(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack {...STACK_PROPS} />;
 }

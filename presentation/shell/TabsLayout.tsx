@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabBarHeightContext, useLayout } from '../hooks/useLayout';
 import { AdBanner } from '../premium/AdBanner';
+import { TABS_PROPS } from './navigatorProps';
 import { SECTIONS } from './sections';
 import { TabBar } from './TabBar';
 
@@ -19,11 +20,7 @@ function Foot({ state, navigation, onHeight }: FootProps): ReactNode {
   const section = SECTIONS.find(({ route }) => route === tab?.name);
   const atFirstScreen = !tab || (getFocusedRouteNameFromRoute(tab) ?? 'index') === 'index';
   return (
-    // A browser reports no size while another screen lies on top, which is no change of ours.
-    <View
-      style={styles.foot}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onHeight(layout.height)}
-    >
+    <View style={styles.foot} onLayout={({ nativeEvent: { layout } }) => onHeight(layout.height)}>
       {atFirstScreen && section?.adPlacement && <AdBanner placement={section.adPlacement} />}
       {!hasRail && (
         <TabBar activeSection={section} onOpen={({ route }) => navigation.navigate(route)} />
@@ -37,8 +34,8 @@ export function TabsLayout(): ReactNode {
   return (
     <TabBarHeightContext value={footHeight}>
       <Tabs
+        {...TABS_PROPS}
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
         tabBar={(props) => <Foot {...props} onHeight={setFootHeight} />}
       />
     </TabBarHeightContext>

@@ -7,7 +7,7 @@ import { MOTION, RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../theme/theme';
 import type { FrameProps } from './frame';
 import { InputContext } from './InputContext';
-import { SHEET_INPUT } from './sheetInput';
+import { SHEET_INPUT, SHEET_PROPS } from './sheetPlatform';
 
 const useStyles = themedStyles((colours) => ({
   root: { flex: 1, pointerEvents: 'box-none' },
@@ -40,6 +40,7 @@ export function BottomFrame({ header, footer, children, onClose, tall }: FramePr
   return (
     <GestureHandlerRootView style={styles.root}>
       <BottomSheet
+        {...SHEET_PROPS}
         snapPoints={[height]}
         topInset={topInset}
         enableDynamicSizing={false}
