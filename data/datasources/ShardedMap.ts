@@ -1,8 +1,7 @@
 import { range } from 'es-toolkit/math';
 import { hashText } from './hashText';
 
-/** A prime, so that every bit of the hash affects the shard index. */
-const SHARD_COUNT = 61;
+const SHARD_COUNT = 64;
 
 interface Shard<Value> {
   index: number;

@@ -5,7 +5,7 @@ import { showToast, toasts } from '../components/toast/toast';
 import { useViewer } from '../di/ViewerContext';
 import { useSelected, useWatchable } from '../hooks/useWatchable';
 import { deferred } from '../shell/deferred';
-import { dismissedRefusals } from './refusalReview';
+import { refusalReview } from './refusalReview';
 
 const RefusedChangesSheet = deferred(
   async () => (await import('./RefusedChangesSheet')).RefusedChangesSheet,
@@ -15,7 +15,9 @@ const RefusedChangesSheet = deferred(
 export function SyncAlerts(): ReactNode {
   const { store } = useViewer();
   const refused = useWatchable(store.refused);
-  const dismissed = useWatchable(dismissedRefusals);
+  const { dismissed, requested } = useWatchable(refusalReview);
+  // The sheet derives each reason from the other devices' edits, so it waits for the pull.
+  const isCurrent = useSelected(store.sync, (sync) => sync.current);
   const storageFull = useSelected(store.sync, (sync) => sync.storageFull);
 
   useEffect(() => {
@@ -26,7 +28,8 @@ export function SyncAlerts(): ReactNode {
   const isAnySheetOpen = useSelected(toasts, ({ hosts }) => hosts.length > 1);
   const [wasOpen, setWasOpen] = useState(false);
   const needsReview = refused !== dismissed && countRefusedEdits(refused) > 0;
-  const isOpen = needsReview && (wasOpen || !isAnySheetOpen);
+  const isOpen =
+    needsReview && (wasOpen || refused === requested || (isCurrent && !isAnySheetOpen));
   if (isOpen !== wasOpen) setWasOpen(isOpen);
 
   return isOpen && <RefusedChangesSheet />;

@@ -66,7 +66,7 @@ export function WaitingChanges(): ReactNode {
           tone="danger"
           message={`${countOf(refusedCount, 'change')} not saved`}
         >
-          <Button label="Review" kind="link" onPress={reviewRefusals} />
+          <Button label="Review" kind="link" onPress={() => reviewRefusals(refused.getState())} />
         </StatusLine>
       )}
       {storageFull && <StatusLine icon={alertCircle} tone="danger" message={STORAGE_FULL} />}

@@ -1,13 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import type { RefusedEdits } from '@/domain/repositories/ViewerStore';
 
-/** The refused edits whose sheet the viewer closed. Any other value reopens the sheet. */
-export const dismissedRefusals = createStore<RefusedEdits | undefined>(() => undefined);
+/** The viewer's last choice. It applies only while `store.refused` still holds the same value. */
+export const refusalReview = createStore<{ dismissed?: RefusedEdits; requested?: RefusedEdits }>(
+  () => ({}),
+);
 
 export function dismissRefusals(refused: RefusedEdits): void {
-  dismissedRefusals.setState(refused, true);
+  refusalReview.setState({ dismissed: refused }, true);
 }
 
-export function reviewRefusals(): void {
-  dismissedRefusals.setState(undefined, true);
+export function reviewRefusals(refused: RefusedEdits): void {
+  refusalReview.setState({ requested: refused }, true);
 }

@@ -38,6 +38,13 @@ async function openWatchlist(page: Page, viewer) {
   await getButton(page, 'Close').click();
 }
 
+async function openWatchlistOffline(page: Page) {
+  const viewer = await createViewer();
+  await openWatchlist(page, viewer);
+  await page.context().setOffline(true);
+  return viewer;
+}
+
 async function markWatched(page: Page, name: string) {
   await getButton(page, `Options for ${name}`).click();
   await getButton(page, 'Move to Watched').click();
@@ -57,9 +64,7 @@ test('acceptance 10: a title marked Watched offline reaches the server on reconn
   page,
   context,
 }) => {
-  const viewer = await createViewer();
-  await openWatchlist(page, viewer);
-  await context.setOffline(true);
+  const viewer = await openWatchlistOffline(page);
   await markWatched(page, 'Alien');
   await page.getByRole('tab', { name: 'Watched' }).click();
   await expectRows(page, ['Alien']);
@@ -118,9 +123,7 @@ test('full storage is explained, and the edit still reaches the server', async (
   page,
   context,
 }) => {
-  const viewer = await createViewer();
-  await openWatchlist(page, viewer);
-  await context.setOffline(true);
+  const viewer = await openWatchlistOffline(page);
   await page.evaluate(() => {
     // Cached cards would otherwise be evicted to make space.
     for (const key of Object.keys(localStorage)) {
@@ -161,7 +164,9 @@ test.describe('when two devices each made a third list', () => {
     await getButton(page, 'Close').click();
     await seedList(viewer.uid, 'Made on the tablet', []);
     await context.setOffline(false);
-    await expect(getRefusalSheet(page)).toContainText(/Made on the phone\s*Alien\s*The free plan/);
+    await expect(getRefusalSheet(page)).toContainText(
+      /Made on the phone\s*The free plan has 3 lists.*Alien/,
+    );
   });
 
   test('the refused list stays available for review until it is discarded', async ({ page }) => {

@@ -13,7 +13,7 @@ describe.each([
   ...readBy([], ['users/owner/serverState', 'users/owner/reminderChecks', 'users/owner/shared']),
   ...readBy([], ['friendships', 'usernames', 'reports', 'receipts', 'jobs', 'jobs/import/leases']),
   ...readBy([], ['snapshot', 'snapshotShards', 'users/owner/serverState/trends/trendMarks']),
-  ...readBy([], ['users/owner/sync', 'addedLater', 'users/owner/addedLater']),
+  ...readBy([], ['archivedNotes', 'users/owner/sync', 'addedLater', 'users/owner/addedLater']),
 ])('$path', ({ path, readers }) => {
   const existing = `${path}/existing`;
   const data = { userId: 'owner', memberIds: ['friend', 'owner'], state: 'accepted' };

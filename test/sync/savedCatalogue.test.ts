@@ -63,7 +63,7 @@ test('an online start refetches the URLs that did not fit in storage', async () 
   expect(cards.filter((card) => card.posterUrl)).toHaveLength(6000);
 });
 
-test('a start with an unchanged catalogue requests no cards', async () => {
+test('a start with an unchanged catalogue requests no card that was stored whole', async () => {
   const { backend, restart } = await startWithEntries(createImportedEntries(3000));
   expect((await restart()).size).toBe(3000);
   expect(backend.cardRequests).toEqual([]);

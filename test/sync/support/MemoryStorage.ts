@@ -4,7 +4,6 @@ import type { DeviceStorage } from '@/domain/repositories/DeviceStorage';
 export class MemoryStorage implements DeviceStorage {
   readonly texts = new Map<string, string>();
   quota = Infinity;
-  charactersWritten = 0;
 
   get size(): number {
     return [...this.texts].reduce((size, [key, text]) => size + key.length + text.length, 0);
@@ -35,7 +34,6 @@ export class MemoryStorage implements DeviceStorage {
     const growth = text.length - (this.texts.get(key)?.length ?? -key.length);
     if (growth > 0 && this.quota < Infinity && this.size + growth > this.quota) return false;
     this.texts.set(key, text);
-    this.charactersWritten += text.length;
     return true;
   }
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MINUTE_MS, YEAR_MS } from './SimulatedDevice';
 
 /** Three devices, the last of which has the app open in two tabs. */
-export const APP_COUNT = 4;
+const APP_COUNT = 4;
 
 const app = fc.nat(APP_COUNT - 1);
 const clockError = fc.constantFrom(0, 0, YEAR_MS, -YEAR_MS, 3 * MINUTE_MS, -90 * MINUTE_MS);
