@@ -50,8 +50,7 @@ export function PickScreen(): ReactNode {
       </Gutters>
       <ScrollBody
         maxWidth={MAX_WIDTH}
-        // A tab that is out of sight measures nothing, and keeps its last height.
-        onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height || bodyHeight)}
+        onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
         contentContainerStyle={{ flexGrow: 1, gap: 0, paddingTop: SPACE.xs, paddingBottom }}
       >
         {bodyHeight > 0 && <Outcome model={model} plan={plan} />}

@@ -107,6 +107,16 @@ test('with no match, only what is in the way is dropped from the filter', () => 
   expect(ask({ filter: { ...kept, maxRuntime: 5, yearTo: 1800 } }).widerFilter).toEqual(kept);
 });
 
+test.each([
+  { genres: ['Western', 'Musical'] },
+  { excludedGenres: ['Drama'], yearFrom: 1970, yearTo: 1979 },
+  { type: 'series', genres: ['Crime'], minRating: 8.5, myServices: true },
+])('the candidates for %j are exactly the titles that the shared filter matches', (filter) => {
+  const expected = sample.titles.filter(sample.matcher(filter, usual.context));
+  expect(expected.length).toBeGreaterThan(0);
+  expect(idsOf(ask({ filter }).cards).sort()).toEqual(idsOf(expected).sort());
+});
+
 test('hidden gems are well rated, and none is among the best-known half', () => {
   const { cards } = ask({ hiddenGems: true });
   expect(cards.length).toBeGreaterThan(20);

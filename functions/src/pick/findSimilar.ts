@@ -34,7 +34,8 @@ export function findSimilar(
 ): TitleCard[] {
   const subject = catalogue.byId.get(imdbId);
   if (!subject) return [];
-  const { entries, genreSets, segments } = getPickIndex(catalogue);
+  const { genreSets, segments, genreSetIndexes, segmentIndexes, voteScores } =
+    getPickIndex(catalogue);
   const subjectSegment = getSegment(subject);
   const segmentWeights = segments.map((segment) => getSegmentSimilarity(subjectSegment, segment));
   const genreSimilarities = genreSets.map(({ genres }) => genreLikeness(subject.genres, genres));
@@ -50,13 +51,15 @@ export function findSimilar(
   };
 
   const top = new TopK<CatalogueTitle>(CANDIDATE_COUNT);
-  for (const { title, genreSetIndex, segmentIndex, voteScore } of entries) {
-    const baseScore = voteScore * (segmentWeights[segmentIndex] ?? 0);
+  catalogue.titles.forEach((title, titleIndex) => {
+    const genreSetIndex = genreSetIndexes[titleIndex] ?? 0;
+    const segmentWeight = segmentWeights[segmentIndexes[titleIndex] ?? 0] ?? 0;
+    const baseScore = (voteScores[titleIndex] ?? 0) * segmentWeight;
     const maxScore = baseScore * (maxSimilarityWeights[genreSetIndex] ?? 0);
-    if (maxScore <= top.threshold || title === subject) continue;
+    if (maxScore <= top.threshold || title === subject) return;
     const similarity = (genreSimilarities[genreSetIndex] ?? 0) + getBonus(title);
     top.add(title, baseScore * similarity ** SIMILARITY_EXPONENT);
-  }
+  });
 
   const cards = top.items.map(catalogue.cardOf);
   return partition(cards, (card) => card.offers.some((offer) => isIncluded(offer, context)))

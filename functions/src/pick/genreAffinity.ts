@@ -2,17 +2,17 @@ import { meanBy, uniq } from 'es-toolkit';
 import { GENRES, type Genre } from '@/domain/entities/genre';
 import type { RatedTitle } from '@/domain/policies/pick/pickScore';
 import { derived } from '../catalogue/derived';
-import { sumVotes, type IndexedTitle, type PickIndex } from './pickIndex';
+import { sumVotes, type TitleFeatures, type PickIndex } from './pickIndex';
 
 const NEUTRAL_STARS = 3;
 /** Each genre starts with this many neutral ratings, so that one rating does not decide it. */
 const PRIOR_RATING_COUNT = 3;
 const NO_LIKED_GENRE_PENALTY = 0.25;
 
-interface Taste {
+export interface Taste {
   favouriteGenres: readonly Genre[];
   likedGenres: readonly Genre[];
-  rated: readonly RatedTitle<IndexedTitle>[];
+  rated: readonly RatedTitle<TitleFeatures>[];
 }
 
 /** The viewer's mean rating of each genre, in stars above or below neutral. */
@@ -57,6 +57,7 @@ function getFavouriteWeights(
 export function getGenreAffinities({ genreSets }: PickIndex, taste: Taste): number[] {
   const starOffsets = getStarOffsets(taste.rated);
   const favouriteWeights = getFavouriteWeights(taste.favouriteGenres, genreSets);
+  const likedGenres = new Set(taste.likedGenres);
   return genreSets.map(({ genres }) => {
     let favouriteWeight = 0;
     let offsetSum = 0;
@@ -67,7 +68,7 @@ export function getGenreAffinities({ genreSets }: PickIndex, taste: Taste): numb
     const genreCount = Math.max(1, genres.length);
     // Laplace smoothing: three favourites out of three are better evidence than one out of one.
     const favouriteShare = (favouriteWeight + 1) / (genreCount + 2);
-    const hasLikedGenre = genres.some((genre) => taste.likedGenres.includes(genre));
+    const hasLikedGenre = genres.some((genre) => likedGenres.has(genre));
     const penalty = hasLikedGenre ? 1 : NO_LIKED_GENRE_PENALTY;
     return favouriteShare * 2 ** (offsetSum / genreCount) * penalty;
   });

@@ -22,25 +22,26 @@ interface Group {
 type GenreSet = Group & { genres: Genre[] };
 type SegmentGroup = Group & Segment;
 
-export interface IndexedTitle {
-  title: CatalogueTitle;
-  /** The genre set's shared array, which is faster to read in bulk than each title's own. */
+/** What ranking needs to know of a title that the viewer has rated. */
+export interface TitleFeatures {
   genres: Genre[];
-  genreSetIndex: number;
   segmentIndex: number;
-  /** `adds7d`, weighted by rating. */
-  trendScore: number;
-  /** `votes` converted to the scale of `adds7d`, weighted by rating. */
-  voteScore: number;
 }
 
-/** The viewer-independent inputs of ranking. A call scores each genre set and segment only once. */
+/**
+ * The viewer-independent inputs of ranking. The typed arrays are parallel to the catalogue's
+ * `titles`, so that a scan reads few title objects, and each group is scored once for each call.
+ */
 export interface PickIndex {
-  /** In descending order of votes. */
-  entries: IndexedTitle[];
-  entriesById: Map<string, IndexedTitle>;
+  titleIndexById: Map<string, number>;
   genreSets: GenreSet[];
   segments: SegmentGroup[];
+  genreSetIndexes: Uint32Array;
+  segmentIndexes: Uint32Array;
+  /** `adds7d`, weighted by rating. */
+  trendScores: Float64Array;
+  /** `votes` converted to the scale of `adds7d`, weighted by rating. */
+  voteScores: Float64Array;
 }
 
 /**
@@ -73,10 +74,10 @@ function addToGroup<Key, Value>(
   groups: Map<Key, Group & Value>,
   key: Key,
   value: Value,
-  votes: number,
-): Group & Value {
+  title: CatalogueTitle,
+): Group {
   const group = groups.get(key) ?? { index: groups.size, votes: 0, ...value };
-  group.votes += votes;
+  group.votes += getSmoothedVotes(title);
   groups.set(key, group);
   return group;
 }
@@ -89,26 +90,35 @@ function buildIndex(titles: readonly CatalogueTitle[], trends: readonly TrendSco
 
   const genreSets = new Map<number, GenreSet>();
   const segments = new Map<string, SegmentGroup>();
-  const entries = titles.map((title): IndexedTitle => {
-    const votes = getSmoothedVotes(title);
-    const ratingWeight = WEIGHT_PER_RATING_POINT ** (title.rating ?? DEFAULT_RATING);
-    const genreSet = addToGroup(genreSets, getGenreMask(title), { genres: title.genres }, votes);
+  const titleIndexById = new Map<string, number>();
+  const genreSetIndexes = new Uint32Array(titles.length);
+  const segmentIndexes = new Uint32Array(titles.length);
+  const trendScores = new Float64Array(titles.length);
+  const voteScores = new Float64Array(titles.length);
+  titles.forEach((title, titleIndex) => {
+    const { imdbId, genres, rating = DEFAULT_RATING } = title;
+    const ratingWeight = WEIGHT_PER_RATING_POINT ** rating;
     const segment = getSegment(title);
     const segmentKey = `${segment.type}/${segment.year}/${segment.voteBucket}`;
-    return {
+    titleIndexById.set(imdbId, titleIndex);
+    genreSetIndexes[titleIndex] = addToGroup(
+      genreSets,
+      getGenreMask(title),
+      { genres },
       title,
-      genres: genreSet.genres,
-      genreSetIndex: genreSet.index,
-      segmentIndex: addToGroup(segments, segmentKey, segment, votes).index,
-      trendScore: ratingWeight * (addsById.get(title.imdbId) ?? 0),
-      voteScore: ratingWeight * votes * addsPerVote,
-    };
+    ).index;
+    segmentIndexes[titleIndex] = addToGroup(segments, segmentKey, segment, title).index;
+    trendScores[titleIndex] = ratingWeight * (addsById.get(imdbId) ?? 0);
+    voteScores[titleIndex] = ratingWeight * getSmoothedVotes(title) * addsPerVote;
   });
   return {
-    entries,
-    entriesById: new Map(entries.map((entry) => [entry.title.imdbId, entry])),
+    titleIndexById,
     genreSets: [...genreSets.values()],
     segments: [...segments.values()],
+    genreSetIndexes,
+    segmentIndexes,
+    trendScores,
+    voteScores,
   };
 }
 

@@ -1,6 +1,6 @@
 import { countBy, groupBy, mapValues, sumBy } from 'es-toolkit';
 import { isLiked, type RatedTitle } from '@/domain/policies/pick/pickScore';
-import { sumVotes, type IndexedTitle, type PickIndex, type Segment } from './pickIndex';
+import { sumVotes, type TitleFeatures, type PickIndex, type Segment } from './pickIndex';
 
 /** A history imported from a films-only service must not rule out series. */
 const MIN_LIFT = 0.25;
@@ -23,7 +23,7 @@ function getAgeBucket(year: number | undefined, currentYear: number): number {
  */
 export function getSegmentAffinities(
   { segments }: PickIndex,
-  rated: readonly RatedTitle<IndexedTitle>[],
+  rated: readonly RatedTitle<TitleFeatures>[],
   currentYear: number,
 ): SegmentAffinities {
   const liked = rated.filter(isLiked);
