@@ -1,12 +1,15 @@
 import close from 'ionicons/dist/svg/close.svg';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { WatchStatus } from '@/domain/entities/libraryEntry';
+import type { LibraryEntry, WatchStatus } from '@/domain/entities/libraryEntry';
+import type { TitleCard } from '@/domain/entities/title';
 import { Chip } from '../components/Chip';
 import { Column, Row } from '../components/Stacks';
 import { Text } from '../components/Text';
 import { SPACE } from '../constants/metrics';
+import { useViewer } from '../di/ViewerContext';
 import { FilterControls } from '../filters/FilterControls';
+import { useWatchableInFocus } from '../hooks/useWatchableInFocus';
 import { WatchlistNews } from '../watch/WatchlistNews';
 import { MyRatingChip } from './MyRatingChip';
 import { EntrySearch } from './EntrySearch';
@@ -38,9 +41,19 @@ function RemovableChip({ label, onRemove }: { label: string; onRemove: () => voi
   );
 }
 
+/** Deferred, so that an edited row paints before the news and the filter count are recomputed. */
+function useDeferredCards(entries: readonly LibraryEntry[]): TitleCard[] {
+  const cards = useWatchableInFocus(useViewer().catalogue.cards);
+  const deferredEntries = useDeferredValue(entries);
+  return deferredEntries
+    .map(({ imdbId }) => cards.get(imdbId))
+    .filter((card) => card !== undefined);
+}
+
 export function EntryListHeader({ model }: { model: EntryListModel }): ReactNode {
   const { status, isFiltered, sort, changeParams } = model;
   const { q, myRating, director, watchedYear, order } = model.params;
+  const cards = useDeferredCards(model.candidates);
   return (
     <View>
       <Column gap="xs" style={styles.controls}>
@@ -48,7 +61,7 @@ export function EntryListHeader({ model }: { model: EntryListModel }): ReactNode
         <FilterControls
           filter={model.filter}
           onChange={model.setFilter}
-          among={{ cards: model.candidates }}
+          among={{ cards }}
           omit={['hideWatched']}
           leading={
             <>
@@ -71,7 +84,7 @@ export function EntryListHeader({ model }: { model: EntryListModel }): ReactNode
           }
         />
       </Column>
-      {status === 'watchlist' && !isFiltered && <WatchlistNews />}
+      {status === 'watchlist' && !isFiltered && <WatchlistNews cards={cards} />}
       <Row spread wrap>
         <Text variant="caption" tone="muted" aria-live="polite">
           {formatCount(model)}

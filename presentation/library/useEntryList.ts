@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import type { LibraryEntry, WatchStatus } from '@/domain/entities/libraryEntry';
-import type { TitleCard } from '@/domain/entities/title';
 import type { TitleFilter } from '@/domain/entities/titleFilter';
 import { countByStatus, filterEntries } from '@/domain/policies/library/entryFilter';
 import { createEntrySorter, type EntrySort } from '@/domain/policies/library/entrySorter';
@@ -17,8 +16,8 @@ export interface EntryListModel {
   totalCount: number;
   matches: readonly LibraryEntry[];
   isFiltered: boolean;
-  /** The cards that `filter` is applied to, for the filter sheet's live count. */
-  candidates: TitleCard[];
+  /** The entries that match `params`, before `filter` is applied. */
+  candidates: readonly LibraryEntry[];
   /** Scans the whole library. */
   countMatchesByStatus: () => Record<WatchStatus, number>;
   sort: EntrySort;
@@ -53,17 +52,16 @@ export function useEntryList(status: WatchStatus): EntryListModel {
   const entryFilter = { q, myRating, director, watchedYear };
   const sort = sortsOn(status).find((option) => option === params.sort) ?? 'added';
   const sortedEntries = useSortedEntries(status, sort, order === 'reversed');
-  const candidateEntries = filterEntries(sortedEntries, cards, entryFilter);
+  const candidates = filterEntries(sortedEntries, cards, entryFilter);
+  const hasFilter = Object.keys(filter).length > 0;
   const matchesFilter = (entry: LibraryEntry): boolean => matchesCard(cards.get(entry.imdbId));
 
   return {
     status,
     totalCount: sortedEntries.length,
-    matches: candidateEntries.filter(matchesFilter),
-    isFiltered: Boolean(q ?? myRating ?? director ?? watchedYear ?? Object.keys(filter).length),
-    candidates: candidateEntries
-      .map((entry) => cards.get(entry.imdbId))
-      .filter((card) => card !== undefined),
+    matches: hasFilter ? candidates.filter(matchesFilter) : candidates,
+    isFiltered: Boolean(q ?? myRating ?? director ?? watchedYear ?? hasFilter),
+    candidates,
     countMatchesByStatus: () =>
       countByStatus(filterEntries(allEntries, cards, entryFilter).filter(matchesFilter)),
     sort,

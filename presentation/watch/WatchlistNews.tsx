@@ -14,10 +14,11 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { RADIUS, SPACE } from '../constants/metrics';
 import { Cover } from '../covers/Cover';
+import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
+import { useColumn } from '../hooks/useLayout';
 import { themedStyles } from '../theme/theme';
 import { useOpenTitle } from '../titles/useOpenTitle';
 import { AvailabilityLine, useAvailability } from './AvailabilityLine';
-import { useWatchlistCards } from './useWatchlistCards';
 import { useWatchContext } from './WatchContextProvider';
 
 const PAGE_SIZE = 8;
@@ -74,12 +75,14 @@ interface RailProps {
 function NewsRail({ title, items, newsOn }: RailProps): ReactNode {
   const styles = useStyles();
   const [tileCount, setTileCount] = useState(PAGE_SIZE);
+  const visibleCount = Math.ceil(useColumn().width / TILE_WIDTH);
+  const renderedCount = useAfterFirstPaint() ? tileCount : visibleCount;
   if (items.length === 0) return null;
   return (
     <Column role="group" aria-label={title} gap="sm">
       <SectionHeading title={title} aside={countOf(items.length, 'title')} />
       <SideScroller>
-        {items.slice(0, tileCount).map(({ card, day }) => (
+        {items.slice(0, renderedCount).map(({ card, day }) => (
           <NewsTile key={card.imdbId} card={card} news={newsOn(day)} />
         ))}
         {items.length > tileCount && (
@@ -97,10 +100,10 @@ function NewsRail({ title, items, newsOn }: RailProps): ReactNode {
 }
 
 /** Low rails, so that the Watchlist itself still starts on the first screenful. Nothing when there is no news. */
-export function WatchlistNews(): ReactNode {
+export function WatchlistNews({ cards }: { cards: readonly TitleCard[] }): ReactNode {
   const styles = useStyles();
   const { context } = useWatchContext();
-  const { arrived, leaving } = newsAmong(useWatchlistCards(), context);
+  const { arrived, leaving } = newsAmong(cards, context);
   if (arrived.length + leaving.length === 0) return null;
   return (
     <Column gap="lg" style={styles.news}>

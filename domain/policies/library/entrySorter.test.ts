@@ -60,7 +60,7 @@ it('keeps an entry whose card is missing', () => {
 
 it('agrees with a new sorter after any sequence of entry and card changes', () => {
   const change = fc.record({
-    table: fc.constantFrom('entries', 'cards'),
+    table: fc.constantFrom('entries', 'entries', 'cards'),
     isRemoval: fc.constantFrom(false, false, false, true),
     imdbId: fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f'),
     name: fc.constantFrom('Alien', 'Babe', 'Coco'),
@@ -74,6 +74,7 @@ it('agrees with a new sorter after any sequence of entry and card changes', () =
       const sortEntries = createEntrySorter(sort);
       const tables = { entries: new Map(), cards: new Map() };
       for (const record of records) {
+        tables[record.table] = new Map(tables[record.table]);
         if (record.isRemoval) tables[record.table].delete(record.imdbId);
         else tables[record.table].set(record.imdbId, record);
         const entries = [...tables.entries.values()];

@@ -39,7 +39,6 @@ const ORDERINGS: Record<EntrySort, Ordering> = {
 
 interface Row {
   entry: LibraryEntry;
-  card: TitleCard | undefined;
   key: SortKey;
 }
 
@@ -65,12 +64,13 @@ type EntrySorter = (
 
 /**
  * Unknown values sort last in either direction, and ties sort newest first. The sorter caches its
- * last result, so each call sorts only the entries that changed and merges them into the rest.
+ * last result: given the same `cards`, it sorts only changed entries and merges them into the rest.
  */
 export function createEntrySorter(sort: EntrySort, reversed = false): EntrySorter {
   const { ascending, getKey } = ORDERINGS[sort];
   const direction = ascending === reversed ? -1 : 1;
   let rows: Row[] = [];
+  let sortedCards: ReadonlyMap<string, TitleCard> | undefined;
 
   function compareRows(a: Row, b: Row): number {
     if (a.key === b.key) {
@@ -83,13 +83,13 @@ export function createEntrySorter(sort: EntrySort, reversed = false): EntrySorte
 
   return (entries, cards) => {
     const unsorted = new Set(entries);
-    const unchangedRows = rows.filter(
-      ({ entry, card }) => card === cards.get(entry.imdbId) && unsorted.delete(entry),
-    );
-    const changedRows = Array.from(unsorted, (entry) => {
-      const card = cards.get(entry.imdbId);
-      return { entry, card, key: getKey(entry, card) };
-    });
+    const unchangedRows =
+      cards === sortedCards ? rows.filter(({ entry }) => unsorted.delete(entry)) : [];
+    const changedRows = Array.from(unsorted, (entry) => ({
+      entry,
+      key: getKey(entry, cards.get(entry.imdbId)),
+    }));
+    sortedCards = cards;
     rows = mergeSorted(unchangedRows, changedRows.sort(compareRows), compareRows);
     return rows.map(({ entry }) => entry);
   };
