@@ -206,3 +206,27 @@ test('Back from a profile keeps the list’s scroll position', async ({ page }) 
   await clickButton(page, 'Back');
   await expect(lastRow).toBeInViewport();
 });
+
+// The emulator refuses a query that needs over 20 rule look-ups, so none can be made per friend.
+test('with 200 friends, Inbox and People open on three listeners', async ({ page }) => {
+  const viewer = await signUp();
+  await seedFriends(viewer.uid, 200);
+  const targets = new Set<string>();
+  page.on('request', (request) => {
+    if (!request.url().includes('/Listen/channel')) return;
+    for (const message of new URLSearchParams(request.postData() ?? '').values()) {
+      if (!message.includes('addTarget')) continue;
+      const { query, documents } = JSON.parse(message).addTarget;
+      targets.add(JSON.stringify(query ?? documents));
+    }
+  });
+
+  await openAs(page, viewer, '/friends');
+  await expect(page.getByRole('heading', { name: 'No recommendations yet' })).toBeVisible();
+  await page.getByRole('tab', { name: 'People' }).click();
+  await expect(page.getByRole('heading', { name: '200 friends' })).toBeVisible();
+  const socialTargets = [...targets].filter(
+    (target) => /contacts|recommendations/.test(target) || !target.includes(`users/${viewer.uid}`),
+  );
+  expect(socialTargets).toHaveLength(3);
+});

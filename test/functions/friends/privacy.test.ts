@@ -1,13 +1,15 @@
+import { memoize } from 'es-toolkit';
 import {
   collection,
   collectionGroup,
   doc,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
+  initializeFirestore,
   query,
   setDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { firestoreFriends } from '@/data/firestore/firestoreFriends';
 import { PROJECT_ID } from '@/dev/emulators';
@@ -41,6 +43,11 @@ const LIBRARY = [
 ];
 
 let me, myOtherFriend;
+
+/** Reads over REST: the emulator's gRPC Listen stream can corrupt its framing under load. */
+const getRestDatabase = memoize((client) =>
+  initializeFirestore(client.db.app, { host: process.env.FIRESTORE_EMULATOR_HOST, ssl: false }),
+);
 
 const call = (client, action, input) => client.backend.call(friendCalls[action], input);
 const recommend = (from, toId, more = {}) =>
@@ -79,10 +86,11 @@ async function after(start, action) {
 const friend = () => after(pending, 'accept');
 
 /** Tries every place where something of mine is kept, and returns what the rules let through. */
-async function readableBy({ db }) {
-  const one = async (path) => (await getDocFromServer(doc(db, path))).data();
+async function getReadableData(client) {
+  const db = getRestDatabase(client);
+  const one = async (path) => (await getDoc(doc(db, path))).data();
   const all = async (source, ...filters) =>
-    (await getDocsFromServer(query(source, ...filters))).docs.map((stored) => stored.data());
+    (await getDocs(query(source, ...filters))).docs.map((stored) => stored.data());
   const mine = (name) => collection(db, `users/${me.uid}/${name}`);
   const attempts = {
     profile: one(`users/${me.uid}`),
@@ -116,8 +124,9 @@ async function readableBy({ db }) {
   return readable;
 }
 
-async function ownContacts({ db, uid }) {
-  return (await getDocsFromServer(collection(db, `users/${uid}/contacts`))).docs.map((stored) =>
+async function getOwnContacts(client) {
+  const db = getRestDatabase(client);
+  return (await getDocs(collection(db, `users/${client.uid}/contacts`))).docs.map((stored) =>
     stored.data(),
   );
 }
@@ -131,15 +140,15 @@ test.each([
   ['a blocked friend', () => after(friend, 'block')],
 ])('%s reads nothing of mine', async (_who, arrange) => {
   const other = await arrange();
-  expect(await readableBy(other)).toStrictEqual({});
-  expect(JSON.stringify(await ownContacts(other))).not.toMatch(/Wilhelmina|tt\d{7}/);
+  expect(await getReadableData(other)).toStrictEqual({});
+  expect(JSON.stringify(await getOwnContacts(other))).not.toMatch(/Wilhelmina|tt\d{7}/);
   expect(await call(other, 'countOverlap', { friendIds: [me.uid], imdbIds: [SAVED] })).toEqual({});
   expect(await outcomeOf(call(other, 'getLists', { uid: me.uid }))).toBe('not-friends');
 });
 
 test('a signed-out client reads nothing of mine, and finds nobody', async () => {
   const nobody = signedOutClient();
-  expect(await readableBy(nobody)).toStrictEqual({});
+  expect(await getReadableData(nobody)).toStrictEqual({});
   expect(await outcomeOf(call(nobody, 'find', named(me)))).toBe('functions/unauthenticated');
 });
 
@@ -153,9 +162,9 @@ test('a friend reads Watching and watchlists and nothing else, until unfriended'
   const lists = await call(other, 'getLists', { uid: me.uid });
   expect(lists).toMatchObject([{ name: 'Rainy Sundays', imdbIds: [SAVED] }]);
 
-  const readable = await readableBy(other);
+  const readable = await getReadableData(other);
   expect(Object.keys(readable)).toEqual(['shelf']);
-  const seen = JSON.stringify([readable, lists, await ownContacts(other)]);
+  const seen = JSON.stringify([readable, lists, await getOwnContacts(other)]);
   const secrets = [
     'userRating',
     'A private note',
@@ -169,13 +178,13 @@ test('a friend reads Watching and watchlists and nothing else, until unfriended'
   expect(secrets.filter((secret) => seen.includes(secret))).toEqual([]);
 
   await call(me, 'unfriend', { uid: other.uid });
-  expect(await readableBy(other)).toStrictEqual({});
+  expect(await getReadableData(other)).toStrictEqual({});
 });
 
 test('a blocked person can neither read the block nor learn that the name is still taken', async () => {
   const other = await after(friend, 'block');
-  const friendship = doc(other.db, `friendships/${friendshipId(me.uid, other.uid)}`);
-  expect(await outcomeOf(getDocFromServer(friendship))).toBe('permission-denied');
+  const friendship = doc(getRestDatabase(other), `friendships/${friendshipId(me.uid, other.uid)}`);
+  expect(await outcomeOf(getDoc(friendship))).toBe('permission-denied');
   const check = (username) =>
     other.backend.call(signUpCalls.checkUsername, { username }).catch((error) => error.message);
   expect(await check(me.username)).toEqual(await check('never_was_a_viewer'));
@@ -189,9 +198,9 @@ test('nobody can accept their own request', async () => {
     [`friendships/${friendshipId(me.uid, other.uid)}`, 'accepted'],
     [`users/${other.uid}/contacts/${me.uid}`, 'friend'],
   ]) {
-    expect(await outcomeOf(setDoc(doc(other.db, path), { state }, { merge: true }))).toBe(
-      'permission-denied',
-    );
+    expect(
+      await outcomeOf(setDoc(doc(getRestDatabase(other), path), { state }, { merge: true })),
+    ).toBe('permission-denied');
   }
 });
 
@@ -201,8 +210,11 @@ test('a friend cannot forge a sender, answer for me, or write to my feed or shel
     fromId: myOtherFriend.authId,
     from: { displayName: 'Someone Else' },
   });
-  const inbox = query(collection(me.db, 'recommendations'), where('toId', '==', me.uid));
-  const [received] = (await getDocsFromServer(inbox)).docs.map((stored) => stored.data());
+  const inbox = query(
+    collection(getRestDatabase(me), 'recommendations'),
+    where('toId', '==', me.uid),
+  );
+  const [received] = (await getDocs(inbox)).docs.map((stored) => stored.data());
   expect(received).toMatchObject({
     fromId: other.uid,
     from: { username: other.username, displayName: other.login.name },
@@ -216,7 +228,7 @@ test('a friend cannot forge a sender, answer for me, or write to my feed or shel
     [`users/${me.uid}/contacts/${other.uid}`, { displayName: 'Someone Else' }],
     [`users/${me.uid}/shared/shelf`, { version: 1, watching: [], watchlist: '', lastSaved: [] }],
   ]) {
-    expect(await outcomeOf(setDoc(doc(other.db, path), data, { merge: true }))).toBe(
+    expect(await outcomeOf(setDoc(doc(getRestDatabase(other), path), data, { merge: true }))).toBe(
       'permission-denied',
     );
   }
