@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 
-const BATCH_LIMIT = { writes: 400, bytes: 1_000_000 };
+/** The SDK needs about 50 times a batch's JSON size in memory to encode it. */
+const BATCH_LIMIT = { writes: 400, bytes: 100_000 };
 const BATCHES_AT_ONCE = 4;
 
 interface Options<Item> {

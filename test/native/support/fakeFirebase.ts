@@ -4,6 +4,7 @@ import { browseCalls } from '@/domain/calls/browseCalls';
 import { localDay } from '@/domain/policies/calendar';
 import { browseHandlers } from '@/functions/src/browse/browseHandlers';
 import { cardHandlers } from '@/functions/src/catalogue/cardHandlers';
+import { createHistoryHandlers } from '@/functions/src/history/historyHandlers';
 import { pickHandlers } from '@/functions/src/pick/pickHandlers';
 import { searchHandlers } from '@/functions/src/search/searchHandlers';
 import { CONTACTS, FRIEND_LISTS, FRIEND_SHELF, RECOMMENDATIONS, TABLES } from './fixtures';
@@ -17,6 +18,7 @@ const handlers = {
   ...browseHandlers(loadCatalogue),
   ...searchHandlers(loadCatalogue),
   ...pickHandlers(loadCatalogue),
+  ...createHistoryHandlers(loadCatalogue),
   chartFront: ({ chart, type }) =>
     handlers.browse(
       browseCalls.browse.request.parse({ chart, filter: { type }, context: WATCH_CONTEXT }),
