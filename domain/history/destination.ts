@@ -6,9 +6,13 @@ const UUID_PREFIX = /^[\da-f]{8}-[\da-f]{4}-/i;
 const WATCHLIST_NAME = /watch.?list|to.?(watch|see)|unwatched|unseen/i;
 const WATCHED_NAME = /watched|seen|ratings|check.?ins/i;
 
+export function removeDirectory(path: string): string {
+  return path.replace(/^.*[/\\]/, '');
+}
+
 /** "films" for "likes/films (1).csv". */
 export function getBaseName(fileName: string): string {
-  return fileName.replace(/^.*\//, '').replace(/( ?\(\d+\))?\.\w+$/, '');
+  return removeDirectory(fileName).replace(/( ?\(\d+\))?\.\w+$/, '');
 }
 
 /** "Rainy sundays" for "rainy-sundays.csv". */

@@ -1,4 +1,4 @@
-import documentIcon from 'ionicons/dist/svg/document-attach-outline.svg';
+import folderIcon from 'ionicons/dist/svg/folder-open-outline.svg';
 import openIcon from 'ionicons/dist/svg/open-outline.svg';
 import type { ReactNode } from 'react';
 import { formatLimit } from '@/domain/history/historyLimits';
@@ -7,7 +7,6 @@ import { Icon } from '../components/Icon';
 import { MenuRow } from '../components/MenuRow';
 import { ProblemCard } from '../components/ProblemCard';
 import { Column } from '../components/Stacks';
-import { Text } from '../components/Text';
 import { usePorts } from '../di/AppPorts';
 import { FilmReel } from '../drawings/FilmReel';
 import { SettingsGroup } from '../settings/SettingsGroup';
@@ -28,7 +27,7 @@ const SOURCES = [
   },
   {
     name: 'Trakt',
-    instructions: 'Settings, Data, Export. Bring the ZIP or its JSON files.',
+    instructions: 'Settings, Data, Export. Bring the ZIP or any JSON file in it.',
     url: 'https://trakt.tv/settings/data',
   },
 ];
@@ -47,7 +46,7 @@ export function ImportStart({ errorMessage, onPickFiles }: Props): ReactNode {
       footer={
         <>
           <ProblemCard message={errorMessage} />
-          <Button label="Choose files" icon={documentIcon} onPress={onPickFiles} />
+          <Button label="Choose files" icon={folderIcon} onPress={onPickFiles} />
         </>
       }
     >

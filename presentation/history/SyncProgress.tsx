@@ -31,7 +31,7 @@ export function SyncProgress({ editCount }: { editCount: number }): ReactNode {
         </Row>
         <ProgressBar label="Saving to your account" fraction={fraction} />
         <Text variant="caption" tone={isAtRisk ? 'danger' : 'muted'}>
-          {isSynced ? 'It’s there on every device that you sign in to.' : pendingDetail}
+          {isSynced ? 'You’ll find it on all your devices.' : pendingDetail}
         </Text>
       </Column>
     </Card>

@@ -3,7 +3,11 @@ import { Refusal } from '@/domain/calls/Refusal';
 import { imdbIdSchema, type CalendarDay } from '@/domain/entities/primitives';
 import { dayReader } from '@/domain/files/readDay';
 import { numberReadings, readCount } from '@/domain/files/readNumber';
-import { formatDayAndYear } from '@/domain/policies/calendar';
+import { formatDayAndYear, shiftDay } from '@/domain/policies/calendar';
+
+/** A spreadsheet writes a date in a cell with a number format as days since its epoch. */
+const SERIAL_DATE = /^[2-5]\d{4}([.,]\d+)?$/;
+const SERIAL_DATE_EPOCH = '1899-12-30';
 
 /** Each parser returns undefined for a cell that it cannot read. */
 export type CellParser<Value> = (cell: string) => Value | undefined;
@@ -36,6 +40,7 @@ function removeEmbeddedTime(cell: string): string {
 export function createDayParser(listDateCells: () => string[]): CellParser<CalendarDay> {
   const readPossibleDays = dayReader(listDateCells);
   return memoize((cell: string) => {
+    if (SERIAL_DATE.test(cell)) return shiftDay(SERIAL_DATE_EPOCH, parseInt(cell, 10));
     const days = readPossibleDays(removeEmbeddedTime(cell));
     if (days.length < 2) return days[0];
     throw new Refusal(

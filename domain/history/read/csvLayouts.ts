@@ -45,7 +45,8 @@ const LETTERBOXD_LIST_ITEMS: CsvLayout = {
 /** The one-row table that names a Letterboxd list, above its items. */
 export const LETTERBOXD_LIST_DETAILS: CsvLayout = {
   source: 'Letterboxd',
-  required: ['date', 'name', 'tags', 'url', 'description'],
+  required: ['name', 'tags', 'url', 'description'],
+  optional: ['date'],
 };
 
 export const CSV_LAYOUTS = [

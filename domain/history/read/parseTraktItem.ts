@@ -19,7 +19,7 @@ const mediaSchema = z.object({
   title: nullToUndefined(z.string().max(MAX_TITLE_NAME_LENGTH)),
   year: nullToUndefined(z.coerce.number().int()),
   ids: nullToUndefined(z.object({ imdb: imdbIdSchema.optional().catch(undefined) })),
-  aired_episodes: nullToUndefined(z.number()),
+  aired_episodes: nullToUndefined(z.coerce.number()),
 });
 
 const numberedSchema = z.object({ number: z.number().int() });
@@ -30,9 +30,9 @@ const itemSchema = z.object({
   season: nullToUndefined(numberedSchema),
   episode: nullToUndefined(numberedSchema.extend({ season: z.number().int() })),
   seasons: nullToUndefined(z.array(numberedSchema.extend({ episodes: z.array(numberedSchema) }))),
-  plays: nullToUndefined(z.number()),
+  plays: nullToUndefined(z.coerce.number()),
   rating: nullToUndefined(z.coerce.number().min(0).max(10)),
-  rank: nullToUndefined(z.number()),
+  rank: nullToUndefined(z.coerce.number()),
   notes: nullToUndefined(z.string()),
   watched_at: timestampSchema,
   last_watched_at: timestampSchema,

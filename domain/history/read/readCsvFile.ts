@@ -1,5 +1,6 @@
 import { delay } from 'es-toolkit/promise';
-import { readTable, type TableRow } from '@/domain/files/readTable';
+import { Refusal } from '@/domain/calls/Refusal';
+import { readTable, type Table, type TableRow } from '@/domain/files/readTable';
 import { inferDestination } from '../destination';
 import type { HistoryFile, SourceList } from '../historyFile';
 import { assertWithinLimit, ROWS_PER_TASK } from '../historyLimits';
@@ -10,6 +11,21 @@ import { InvalidRowError, parseCsvRow } from './parseCsvRow';
 
 /** A file with any of these columns states the status of its rows. */
 const STATUS_COLUMNS = ['status', 'watchedDate', 'rating'];
+/** Text that only the header of a supported export has. */
+const EXPORT_SIGNATURE = /Letterboxd (URI|list export)|Title Type/i;
+
+/** Distinguishes an export that has lost a column from an unrelated or binary file. */
+function readExportTable(text: string): Table<CsvLayout> {
+  try {
+    return readTable(text, CSV_LAYOUTS);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    if (text.includes('\0')) throw new Refusal('unknown-file', 'The file is binary.');
+    throw EXPORT_SIGNATURE.test(text.slice(0, text.indexOf('\n')))
+      ? new Refusal('bad-file', error.message)
+      : error;
+  }
+}
 
 function collectRows(rows: Iterable<TableRow<CsvLayout>>): TableRow<CsvLayout>[] {
   const collected: TableRow<CsvLayout>[] = [];
@@ -33,7 +49,7 @@ function needsDestination(columns: (string | undefined)[]): boolean {
 }
 
 export async function readCsvFile(name: string, text: string): Promise<HistoryFile> {
-  const table = readTable(text, CSV_LAYOUTS);
+  const table = readExportTable(text);
   const tableRows = collectRows(table.rows);
   const parseDay = createDayParser(() => listDateCells(tableRows));
   const file: HistoryFile = { name, source: table.header.layout.source, rows: [], skippedRows: [] };

@@ -19,7 +19,6 @@ import {
 const JSON_START = /^\s*(\[\s*([[\]{"\d]|null|$)|\{\s*(["}]|$))/;
 /** UTF-16 text decoded as UTF-8: perhaps a byte-order mark, then NUL beside each ASCII character. */
 const UTF16_START = /^\uFFFD{0,2}\0?([ -~]\0){4}/;
-const BINARY_START = /^[^\0]{0,1000}\0/;
 
 function parseJson(text: string): unknown {
   const [error, json] = attempt((): unknown => JSON.parse(text.trimStart()));
@@ -67,7 +66,6 @@ async function readRawFile(
   try {
     const text = strFromU8(bytes);
     if (UTF16_START.test(text)) throw new Refusal('bad-file', ENCODING_MESSAGE);
-    if (BINARY_START.test(text)) return 'unknown-file';
     if (!JSON_START.test(text)) return await readCsvFile(name, text);
     const json = parseJson(text);
     if (isExportFile(json)) return readExportFile(name, json);

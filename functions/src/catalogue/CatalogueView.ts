@@ -16,7 +16,7 @@ const NO_OFFERS: Offer[] = [];
 /** The whole catalogue in memory, as one country sees it. Cheap to make for each call. */
 export class CatalogueView {
   readonly byId: ReadonlyMap<string, CatalogueTitle>;
-  private readonly offers: ReadonlyMap<string, Offer[]>;
+  readonly offers: ReadonlyMap<string, Offer[]>;
 
   constructor(
     /** Best known first. */

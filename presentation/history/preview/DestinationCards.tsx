@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { removeDirectory } from '@/domain/history/destination';
 import type { Destination, HistoryFile } from '@/domain/history/historyFile';
 import { countOf } from '@/domain/policies/wording';
 import { Segmented, type Segment } from '../../components/Segmented';
@@ -30,8 +31,8 @@ export function DestinationCards({ files, onChange }: Props): ReactNode {
           <Column key={index} gap="sm" style={{ paddingVertical: SPACE.lg }}>
             <Row gap="sm">
               <Column fill>
-                <Text variant="button" numberOfLines={1}>
-                  {file.name}
+                <Text variant="button" numberOfLines={2}>
+                  {removeDirectory(file.name)}
                 </Text>
               </Column>
               <Text variant="caption" tone="muted">

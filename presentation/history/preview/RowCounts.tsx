@@ -27,7 +27,7 @@ function describeIgnoredFiles(fileNames: string[]): string {
   const listed = fileNames.slice(0, MAX_LISTED_FILE_NAMES).join(', ');
   const unlistedCount = fileNames.length - MAX_LISTED_FILE_NAMES;
   const remainder = unlistedCount > 0 ? ` and ${unlistedCount} more` : '';
-  return `Left out, as they are not your history: ${listed}${remainder}.`;
+  return `Files that we don’t import: ${listed}${remainder}.`;
 }
 
 interface Props {

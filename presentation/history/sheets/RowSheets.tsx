@@ -5,7 +5,7 @@ import type { TitleCard } from '@/domain/entities/title';
 import type { ClassifiedRows } from '@/domain/history/classifyRows';
 import { listDistinctTitles } from '@/domain/history/matchHistory';
 import { createUnmatchedExport } from '@/domain/history/write/createUnmatchedExport';
-import { countOf, dotted, titleSummary } from '@/domain/policies/wording';
+import { countOf, titleSummary } from '@/domain/policies/wording';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Column, Row } from '../../components/Stacks';
@@ -96,7 +96,7 @@ export function SkippedSheet({ rows, onClose }: Props): ReactNode {
         items={rows.skipped}
         pageSize={PAGE_SIZE}
         renderItem={({ titleName, location, reason }) => (
-          <DetailRow label={dotted(titleName, location)} detail={reason} />
+          <DetailRow label={titleName ?? 'Unreadable row'} detail={`${location}\n${reason}`} />
         )}
       />
     </Sheet>
