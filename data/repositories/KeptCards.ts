@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition, takeWhile } from 'es-toolkit/array';
 import type { TitleCard } from '@/domain/entities/title';
 import { SPARE_FOLDER, type AccountStorage, type NamedText } from '../datasources/AccountStorage';
 import { Derived } from '../datasources/Derived';
@@ -8,26 +8,27 @@ import { cardsFromText, cardsToText, type KeptCard } from './cardText';
 /** About two million characters in all, which leaves a browser room for the library and its queue. */
 const MAX_SHARD_LENGTH = 34_000;
 
-function hasUrls({ card }: KeptCard): boolean {
-  return Boolean(card?.posterUrl || card?.offers.some((offer) => offer.url));
-}
-
 /** URLs are most of a card's size. The null version makes the next online start refetch the card. */
 function omitUrls(kept: KeptCard): KeptCard {
-  if (!kept.card || !hasUrls(kept)) return kept;
-  const offers = kept.card.offers.map((offer) => ({ ...offer, url: undefined }));
-  return { ...kept, card: { ...kept.card, posterUrl: undefined, offers }, version: null };
+  const { card } = kept;
+  if (!card || !(card.posterUrl || card.offers.some((offer) => offer.url))) return kept;
+  const offers = card.offers.map((offer) => ({ ...offer, url: undefined }));
+  return { ...kept, card: { ...card, posterUrl: undefined, offers }, version: null };
 }
 
 /** To fit MAX_SHARD_LENGTH, omits the URLs of the last cards first, and then the last cards. */
 function serializeShard(cards: KeptCard[]): string {
   const text = cardsToText(cards);
   if (text.length <= MAX_SHARD_LENGTH) return text;
-  const ratio = Math.min(MAX_SHARD_LENGTH / text.length, 0.9);
-  const urlCardCount = cards.map(hasUrls).lastIndexOf(true) + 1;
-  if (urlCardCount === 0) return serializeShard(cards.slice(0, Math.floor(cards.length * ratio)));
-  const startIndex = Math.floor(urlCardCount * ratio);
-  return serializeShard(cards.map((card, index) => (index < startIndex ? card : omitUrls(card))));
+
+  const compactCards = cards.map(omitUrls);
+  let length = cardsToText(compactCards).length;
+  const cardCount = Math.floor((cards.length * MAX_SHARD_LENGTH) / length);
+  const fullCards = takeWhile(cards, ({ card }) => {
+    length += JSON.stringify([card?.posterUrl, card?.offers]).length;
+    return length <= MAX_SHARD_LENGTH;
+  });
+  return cardsToText([...fullCards, ...compactCards.slice(fullCards.length, cardCount)]);
 }
 
 /** The cards of saved titles: all in memory, and as many on the device as it has room for. */
