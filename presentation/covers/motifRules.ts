@@ -1,7 +1,7 @@
 import type { Genre } from '@/domain/entities/genre';
 import type { MotifName } from './motifs';
 
-export interface MotifRule {
+interface MotifRule {
   /** The title must have all of these. */
   genres: readonly Genre[];
   /** The title must have none of these. */
