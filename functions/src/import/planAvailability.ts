@@ -1,10 +1,10 @@
-import { sumBy } from 'es-toolkit';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { sumBy, union } from 'es-toolkit';
 import type { PairChange } from '@/domain/calls/importCalls';
-import { Refusal } from '@/domain/calls/Refusal';
-import type { OffersByCountry } from '@/domain/entities/offer';
 import type { Coverage } from '@/domain/entities/service';
-import { IMPORT_LIMITS, requireRoomFor } from '@/domain/files/importLimits';
+import { requireRoomFor } from '@/domain/files/importLimits';
 import { readPart, writePart, writeParts } from '../snapshot/parts';
+import { AvailabilityDocuments } from './AvailabilityDocuments';
 import type { PlanContext, Planner } from './importPlan';
 import { mergeAvailability, readCountryOffers, type OfferIndex } from './mergeAvailability';
 
@@ -23,38 +23,21 @@ async function computeCoverage(
   return coverage;
 }
 
-/** A title's document holds every country, so this adds the offers of `imdbIds` in the unchanged ones. */
-async function addUnchangedCountries(
+/** Collects the offers of `imdbIds` in every country, whether or not the file changes it. */
+async function buildDocuments(
   context: PlanContext,
   changedCountries: OfferIndex,
-  imdbIds: Set<string>,
-): Promise<OfferIndex> {
-  const index = new Map(changedCountries);
-  if (imdbIds.size === 0) return index;
-  for (const country of Object.keys(context.pointer.offers ?? {})) {
-    if (index.has(country)) continue;
-    const stored = Object.entries(await readCountryOffers(context, country));
-    index.set(country, new Map(stored.filter(([imdbId]) => imdbIds.has(imdbId))));
+  imdbIds: string[],
+): Promise<AvailabilityDocuments> {
+  const documents = new AvailabilityDocuments(imdbIds);
+  const countries = union([...changedCountries.keys()], Object.keys(context.pointer.offers ?? {}));
+  for (const country of imdbIds.length > 0 ? countries : []) {
+    const offers =
+      changedCountries.get(country) ?? Object.entries(await readCountryOffers(context, country));
+    documents.addCountry(country, offers);
+    await yieldToEventLoop();
   }
-  return index;
-}
-
-function collectTitleOffers(index: OfferIndex, imdbId: string): OffersByCountry | undefined {
-  let countries: OffersByCountry | undefined;
-  index.forEach((offersByTitle, country) => {
-    const offers = offersByTitle.get(imdbId);
-    if (offers) (countries ??= {})[country] = offers;
-  });
-  return countries;
-}
-
-function checkDocumentSize(imdbId: string, offers: OffersByCountry = {}): void {
-  const { offerBytesPerTitle } = IMPORT_LIMITS;
-  if (Buffer.byteLength(JSON.stringify(offers)) <= offerBytesPerTitle) return;
-  throw new Refusal(
-    'too-large',
-    `The offers of ${imdbId} would pass ${offerBytesPerTitle / 1000} kB, the limit for one title. Shorten or drop their links.`,
-  );
+  return documents;
 }
 
 /** Replaces the offers of the service and country pairs that the file names. */
@@ -62,9 +45,8 @@ export const planAvailability: Planner = async (text, context) => {
   const { db, pointer, startedAt, unsettledIds } = context;
   const { read, pairs, removalWarnings, changedCountries, changedImdbIds } =
     await mergeAvailability(text, context);
-  const imdbIds = new Set([...unsettledIds, ...changedImdbIds]);
-  const index = await addUnchangedCountries(context, changedCountries, imdbIds);
-  for (const imdbId of imdbIds) checkDocumentSize(imdbId, collectTitleOffers(index, imdbId));
+  const imdbIds = union(unsettledIds, [...changedImdbIds]);
+  const documents = await buildDocuments(context, changedCountries, imdbIds);
   const coverage = await computeCoverage(context, pairs);
 
   return {
@@ -76,9 +58,9 @@ export const planAvailability: Planner = async (text, context) => {
       pairs,
     },
     removalWarnings,
-    documentIds: [...imdbIds],
+    documentIds: imdbIds,
     documentOf: (imdbId) => {
-      const countries = collectTitleOffers(index, imdbId);
+      const countries = documents.getOffers(imdbId);
       return countries && { imdbId, updatedAt: startedAt, countries };
     },
     writeParts: async () => {

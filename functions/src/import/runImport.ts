@@ -32,24 +32,22 @@ const PLANNERS: Record<ImportKind, Planner> = {
   availability: planAvailability,
 };
 
-function objectionsTo(
+/** Bad rows are reported alone, because they are the likely cause of any excessive removals. */
+function findObjections(
   { read, removalWarnings = [] }: ImportPlan,
   options: ImportOptions,
 ): string[] {
-  const objections: string[] = [];
   const { count, details } = read.badRows;
-  const hasSoundRows = count < read.rows;
-  if (count > 0 && !(options.skipBadRows && hasSoundRows)) {
+  const hasValidRows = count < read.rows;
+  if (count > 0 && !(options.skipBadRows && hasValidRows)) {
     const list = [`The file has ${countOf(count, 'bad row')}:`, ...details].join('\n  ');
-    const advice = hasSoundRows ? 'To import the rest, add --skip-bad-rows.' : 'It has no others.';
-    objections.push(`${list}\n${advice}`);
+    const advice = hasValidRows ? 'To import the rest, add --skip-bad-rows.' : 'It has no others.';
+    return [`${list}\n${advice}`];
   }
-  if (removalWarnings.length > 0 && !options.allowRemovals) {
-    objections.push(
-      [...removalWarnings, 'If those offers have really gone, add --allow-removals.'].join('\n'),
-    );
-  }
-  return objections;
+  if (removalWarnings.length === 0 || options.allowRemovals) return [];
+  return [
+    [...removalWarnings, 'If those offers have really gone, add --allow-removals.'].join('\n'),
+  ];
 }
 
 /** Checks the whole file against the catalogue and, unless it is refused or a dry run, applies it. */
@@ -63,7 +61,7 @@ export async function runImport(server: Server, request: ImportRequest): Promise
     const unsettledIds = unsettled ? await readPart(db, unsettled) : [];
     const context = { db, pointer, unsettledIds, onProgress, startedAt: now() };
     const plan = await PLANNERS[kind](unpackFile(request.gzipped), context);
-    const objections = objectionsTo(plan, request);
+    const objections = findObjections(plan, request);
 
     if (fence) {
       if (objections.length > 0) {
