@@ -14,8 +14,10 @@ interface SendOptions extends ImportOptions {
   onProgress?: (progress: ImportProgress) => void;
 }
 
-/** The function said no, in words meant for the operator. */
-const REFUSED = /failed-precondition|permission-denied|unauthenticated|invalid-argument/;
+/** The Firebase SDK appends this to the function's error message. */
+const HTTP_STATUS_SUFFIX = / \[\d+\]$/;
+/** Error codes whose message is written for the operator. */
+const REFUSAL_CODES = /failed-precondition|permission-denied|unauthenticated|invalid-argument/;
 
 export async function sendImport(
   functions: Functions,
@@ -37,8 +39,9 @@ export async function sendImport(
     };
     return reply.parse(await Promise.race([data, follow()]));
   } catch (error) {
-    const { code, message } = error as FunctionsError;
-    if (REFUSED.test(code)) throw error;
+    const { code, message: sdkMessage } = error as FunctionsError;
+    const message = sdkMessage.replace(HTTP_STATUS_SUFFIX, '');
+    if (REFUSAL_CODES.test(code)) throw new Error(message, { cause: error });
     throw new Error(`The import did not report its end (${message}). It is safe to run it again.`, {
       cause: error,
     });

@@ -11,12 +11,12 @@ import { operatorTarget } from '@/operator/target';
 
 // These reach the catalogue that all tests share, so every one is a dry run.
 const SERVICES = 'id,name,homeUrl\nnew-service,New,https://new.example\n';
-const folder = await mkdtemp(join(tmpdir(), 'houselights-import-'));
-afterAll(() => rm(folder, { recursive: true }));
+const directory = await mkdtemp(join(tmpdir(), 'houselights-import-'));
+afterAll(() => rm(directory, { recursive: true }));
 
-function dryRun(name: string) {
+function runDryImport(name: string) {
   const command = ['operator/main.ts', 'import', 'services', name, '--dry-run'];
-  return execa('tsx', command, { preferLocal: true, reject: false, env: { INIT_CWD: folder } });
+  return execa('tsx', command, { preferLocal: true, reject: false, env: { INIT_CWD: directory } });
 }
 
 it('lets only the operator import', async () => {
@@ -41,24 +41,29 @@ it('passes the function’s progress on to the caller', async () => {
 });
 
 it('ends with the counts', async () => {
-  await writeFile(join(folder, 'sound.csv'), SERVICES);
-  expect(await dryRun('sound.csv')).toMatchObject({
+  await writeFile(join(directory, 'valid.csv'), SERVICES);
+  expect(await runDryImport('valid.csv')).toMatchObject({
     exitCode: 0,
     stdout: 'Dry run: nothing was changed. The file has 1 row: 1 added, 0 changed, 0 removed.',
   });
 });
 
 it('fails on a bad row, naming its line and cause', async () => {
-  await writeFile(join(folder, 'bad.csv'), `${SERVICES}evil,Evil,javascript:alert(1)\n`);
-  const { exitCode, stdout } = await dryRun('bad.csv');
+  await writeFile(join(directory, 'bad.csv'), `${SERVICES}evil,Evil,javascript:alert(1)\n`);
+  const { exitCode, stdout } = await runDryImport('bad.csv');
   expect(stdout).toContain('Line 3: homeUrl "javascript:alert(1)" is not an https link');
   expect(exitCode).toBe(1);
 });
 
+it('prints a refusal as the function worded it', async () => {
+  await writeFile(join(directory, 'empty.csv'), '');
+  expect((await runDryImport('empty.csv')).stderr).toMatch(/\nThe file is empty\.$/);
+});
+
 it('refuses a file past the stated size without sending it', async () => {
-  await writeFile(join(folder, 'huge.csv'), SERVICES);
-  await truncate(join(folder, 'huge.csv'), 200_000_001);
-  expect(await dryRun('huge.csv')).toMatchObject({
+  await writeFile(join(directory, 'huge.csv'), SERVICES);
+  await truncate(join(directory, 'huge.csv'), 200_000_001);
+  expect(await runDryImport('huge.csv')).toMatchObject({
     exitCode: 1,
     stderr: expect.stringContaining('over the limit of 200 MB'),
   });
