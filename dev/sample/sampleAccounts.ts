@@ -9,7 +9,10 @@ export type SampleAccounts = Record<SampleAccountKey, ViewerClient>;
 
 async function createSampleAccount(key: SampleAccountKey): Promise<ViewerClient> {
   const profile = SAMPLE_PROFILES[key];
-  const viewer = await signUp({ login: TEST_LOGINS[key], ...omit(profile, ['libraryShare']) });
+  const viewer = await signUp({
+    login: TEST_LOGINS[key],
+    ...omit(profile, ['libraryShare', 'unusedServiceIds']),
+  });
   await seedEntries(viewer.uid, createSampleLibrary(profile, Date.now()));
   return viewer;
 }

@@ -47,3 +47,10 @@ describe.each(Object.entries(SAMPLE_PROFILES))('the %s sample library', (_key, p
     expect(misdated).toEqual([]);
   });
 });
+
+it('gives the casual viewer no title on their unused service', () => {
+  const offers = createSampleLibrary(SAMPLE_PROFILES.casual, NOW).flatMap(
+    (entry) => createCard(entry).offers,
+  );
+  expect(offers.map((offer) => offer.serviceId)).not.toContain('crunchyroll');
+});

@@ -13,11 +13,14 @@ export interface LibraryProfile {
   /** The fraction of the sample's titles that the viewer has watched or saved. */
   libraryShare: number;
   ownedServiceIds: string[];
+  /** Owned services with none of the viewer's titles, which Subscriptions suggests pausing. */
+  unusedServiceIds?: string[];
 }
 
 const COUNTRY = 'US';
 const ENTRY_COUNTS = { inProgress: 4, arrived: 4, leaving: 3 };
 const MAX_DAYS_LEFT = 25;
+const RECENT_FROM_YEAR = 2024;
 const WATCHLIST_SHARE = 0.25;
 const RATED_SHARE = 0.88;
 
@@ -25,8 +28,10 @@ const createDraw = (username: string, title: SampleTitle): Draw =>
   seededDraw(`${username}/${title.imdbId}`);
 
 /** Adds of the last 7 and 30 days lead Trending and Popular, so only those charts' titles get them. */
-function getAgeRange({ imdbId }: SampleTitle): { minDays: number; maxDays: number } {
-  if (SEED_TITLE_IDS.trending.includes(imdbId)) return { minDays: 1, maxDays: 120 };
+function getAgeRange({ imdbId, year }: SampleTitle): { minDays: number; maxDays: number } {
+  if (SEED_TITLE_IDS.trending.includes(imdbId)) {
+    return year >= RECENT_FROM_YEAR ? { minDays: 1, maxDays: 24 } : { minDays: 8, maxDays: 240 };
+  }
   return { minDays: SEED_TITLE_IDS.popular.includes(imdbId) ? 8 : 31, maxDays: 900 };
 }
 
@@ -60,7 +65,7 @@ function drawHistory(title: SampleTitle, draw: Draw, addedAt: Instant): Partial<
  * to leave the viewer's services, and a history of about `libraryShare` of the sample.
  */
 export function createSampleLibrary(profile: LibraryProfile, now: Instant): LibraryEntry[] {
-  const { username, libraryShare, ownedServiceIds } = profile;
+  const { username, libraryShare, ownedServiceIds, unusedServiceIds = [] } = profile;
   const markets = SAMPLE_MARKETS.filter((market) => market.country === COUNTRY);
   const candidates = sortBy(
     SAMPLE_TITLES.map((title) => {
@@ -73,6 +78,8 @@ export function createSampleLibrary(profile: LibraryProfile, now: Instant): Libr
       return { title, draw, entry, includedOffers, rank: draw('saved') };
     }),
     ['rank'],
+  ).filter(({ includedOffers }) =>
+    includedOffers.every(({ serviceId }) => !unusedServiceIds.includes(serviceId)),
   );
   const included = candidates.filter(({ includedOffers }) => includedOffers.length > 0);
   const selectEntries = (count: number, matches: (offer: SampleOffer) => boolean): LibraryEntry[] =>

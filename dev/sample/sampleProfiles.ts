@@ -12,7 +12,8 @@ export const SAMPLE_PROFILES: Record<
     username: 'sam_rivera',
     libraryShare: 0.12,
     favouriteGenres: ['Comedy', 'Crime', 'Drama', 'Sci-Fi'],
-    ownedServiceIds: ['netflix', 'prime-video', 'hulu'],
+    ownedServiceIds: ['netflix', 'prime-video', 'hulu', 'crunchyroll'],
+    unusedServiceIds: ['crunchyroll'],
   },
   fan: {
     username: 'maya_o',
