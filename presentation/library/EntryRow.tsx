@@ -1,6 +1,6 @@
 import starOutline from 'ionicons/dist/svg/star-outline.svg';
 import star from 'ionicons/dist/svg/star.svg';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LibraryEntry } from '@/domain/entities/libraryEntry';
 import type { TitleCard } from '@/domain/entities/title';
@@ -23,7 +23,11 @@ import { WatchingRow } from './WatchingRow';
 const styles = StyleSheet.create({ options: { marginRight: -SPACE.lg } });
 
 /** A row shows the value that it is sorted by. */
-function factsOf({ status, watchedOn }: LibraryEntry, card: TitleCard, sort: EntrySort): string {
+function formatFacts(
+  { status, watchedOn }: LibraryEntry,
+  card: TitleCard,
+  sort: EntrySort,
+): string {
   if (sort === 'rating' && card.rating) return dotted(card.year, `Rated ${card.rating.toFixed(1)}`);
   if (sort === 'runtime' && card.runtimeMin) {
     const each = card.type === 'series' ? ' an episode' : '';
@@ -64,35 +68,48 @@ export function EntryRow({ entry, sort, openSheet }: Props): ReactNode {
   const { imdbId, status, userRating } = entry;
   const { card, known, open } = useSavedCard(imdbId);
   const { move, remove } = useEntryActions();
-  const askForRating = (): void => openSheet({ imdbId, sheet: 'rate' });
 
-  function finish(): void {
+  // A closing sheet returns focus to its opener. If this cell was recycled meanwhile, that would
+  // scroll the list to an unrelated row, so the cell's content is remounted under a new key.
+  const [mount, setMount] = useState<{ key: number; openerId?: string }>({ key: 0 });
+  if (mount.openerId && mount.openerId !== imdbId) setMount({ key: mount.key + 1 });
+
+  function showSheet(sheet: EntrySheetRequest['sheet']): void {
+    setMount({ ...mount, openerId: imdbId });
+    openSheet({ imdbId, sheet });
+  }
+
+  function markWatched(): void {
     move(card, 'watched');
-    if (!userRating) askForRating();
+    if (!userRating) showSheet('rate');
   }
 
   const options = (
     <OptionsButton
       titleName={card.name}
-      onPress={() => openSheet({ imdbId, sheet: 'options' })}
+      onPress={() => showSheet('options')}
       style={styles.options}
     />
   );
   return (
-    <SwipeToRemove onRemove={() => remove(card)}>
+    <SwipeToRemove key={mount.key} onRemove={() => remove(card)}>
       {known && status === 'watching' ? (
-        <WatchingRow entry={entry} card={card} onFinish={finish}>
+        <WatchingRow entry={entry} card={card} onFinish={markWatched}>
           {options}
         </WatchingRow>
       ) : (
         <TitleRow
           card={card}
-          facts={known ? factsOf(entry, card, sort) : NO_DETAILS}
+          facts={known ? formatFacts(entry, card, sort) : NO_DETAILS}
           onPress={open}
         >
           <Row>
             {known && (status === 'watched' || userRating !== undefined) && (
-              <RatingChip titleName={card.name} stars={userRating} onPress={askForRating} />
+              <RatingChip
+                titleName={card.name}
+                stars={userRating}
+                onPress={() => showSheet('rate')}
+              />
             )}
             {options}
           </Row>

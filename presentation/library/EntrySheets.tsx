@@ -25,7 +25,7 @@ interface Props extends EntrySheetRequest {
   onChange: (request?: EntrySheetRequest) => void;
 }
 
-/** The sheets that a row opens. They belong to the shelf, since a row can leave while one is open. */
+/** The sheets that a row opens. They belong to the list, since a row can leave while one is open. */
 export function EntrySheets({ imdbId, sheet, onChange }: Props): ReactNode {
   const { card, known } = useSavedCard(imdbId);
   const entry = useEntry(imdbId);

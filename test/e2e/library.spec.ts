@@ -24,6 +24,10 @@ async function viewerWith(entries: Record<string, object>) {
   return viewer;
 }
 
+const LONG_HISTORY = SAMPLE_TITLES.slice(0, 60);
+const seedLongHistory = () =>
+  viewerWith(Object.fromEntries(LONG_HISTORY.map(({ imdbId }) => [imdbId, SEEN])));
+
 const storedEntry = ({ uid }, name) => storedAt(`users/${uid}/libraryEntries/${idOf(name)}`);
 
 async function sortBy(page, name) {
@@ -64,6 +68,15 @@ test('the Tab key visits the rows of a long list in order', async ({ page }) => 
     await page.keyboard.press('Tab');
     await expect(getOptionsButton(title)).toBeFocused();
   }
+});
+
+test('removing a row from its menu keeps the scroll position', async ({ page }) => {
+  await openAs(page, await seedLongHistory(), '/library');
+  await page.getByRole('button', { name: `Options for ${LONG_HISTORY[0].name}` }).click();
+  await page.getByRole('button', { name: 'Remove from library' }).click();
+
+  await expect(titleRows(page).first()).toContainText(LONG_HISTORY[1].name);
+  await expect(page.getByRole('searchbox')).toBeInViewport();
 });
 
 test('a tab sorts, searches and filters, and its address brings all of that back', async ({
@@ -150,10 +163,11 @@ test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
   test('dragging up scrolls a long list and removes nothing', async ({ page }) => {
-    const titles = SAMPLE_TITLES.slice(0, 60);
-    const viewer = await viewerWith(Object.fromEntries(titles.map(({ imdbId }) => [imdbId, SEEN])));
-    await openAs(page, viewer, '/library');
-    await drag(await POINTERS.touch(page), rowOf(page, titles[3].name), { dx: -60, dy: -300 });
+    await openAs(page, await seedLongHistory(), '/library');
+    await drag(await POINTERS.touch(page), rowOf(page, LONG_HISTORY[3].name), {
+      dx: -60,
+      dy: -300,
+    });
     await expect(page.getByText('60 watched')).toBeAttached();
     await expect(page.getByText('60 watched')).not.toBeInViewport();
     expect(await titleRows(page).count()).toBeLessThan(30);

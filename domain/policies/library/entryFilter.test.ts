@@ -1,13 +1,14 @@
 import { expect, it } from 'vitest';
-import { createLibrary } from '@/test/support/createLibrary';
 import { countByStatus, filterEntries } from './entryFilter';
 
-const { entries, cards } = createLibrary(
+/** Each title is both its entry and its card. */
+const titles = [
   { name: 'Amélie', year: '2001', userRating: 5, watchedOn: '2024-12-31' },
   { name: 'Spider-Man', year: '2002', directors: ['Sam Raimi'], watchedOn: '2025-01-01' },
   { name: "Ocean's Eleven", year: '2001', userRating: 3 },
-  { name: 'Cardless', hasCard: false, status: 'watchlist' },
-);
+].map((title) => ({ ...title, imdbId: title.name, status: 'watched' }));
+const cards = new Map(titles.map((title) => [title.imdbId, title]));
+const entries = [...titles, { name: 'Cardless', imdbId: 'Cardless', status: 'watchlist' }];
 
 it.each([
   [{ q: ' AMELIE' }, ['Amélie']],

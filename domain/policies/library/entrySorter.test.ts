@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { createLibrary } from '@/test/support/createLibrary';
 import { createEntrySorter, ENTRY_SORTS } from './entrySorter';
+
+/** Each title is both its entry and its card. `addedAt` is its index. */
+function createLibrary(...titles) {
+  const entries = titles.map((title, index) => ({
+    imdbId: `tt000000${index}`,
+    addedAt: index,
+    hasCard: true,
+    ...(typeof title === 'string' ? { name: title } : title),
+  }));
+  const cards = new Map(entries.filter((each) => each.hasCard).map((each) => [each.imdbId, each]));
+  return { entries, cards };
+}
 
 function sortNames({ entries, cards }, sort, reversed = false) {
   return createEntrySorter(sort, reversed)(entries, cards).map((entry) => entry.name);
