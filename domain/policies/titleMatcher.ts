@@ -3,6 +3,11 @@ import { releaseYear, type TitleCard, type TitleFacts } from '@/domain/entities/
 import type { TitleFilter } from '@/domain/entities/titleFilter';
 import { streamsOn, type WatchContext } from './whereToWatch';
 
+export type FilterableTitle = Pick<
+  TitleFacts,
+  'imdbId' | 'type' | 'year' | 'genres' | 'runtimeMin' | 'rating'
+>;
+
 export interface FilterFacts<T> {
   context: WatchContext;
   offersOf: (title: T) => readonly Offer[];
@@ -10,7 +15,7 @@ export interface FilterFacts<T> {
 }
 
 /** The one filter rule, for app and server. An unknown value does not pass a filter on it. */
-export function titleMatcher<T extends TitleFacts>(
+export function titleMatcher<T extends FilterableTitle>(
   filter: TitleFilter,
   { context, offersOf, isWatched }: FilterFacts<T>,
 ): (title: T) => boolean {
@@ -24,8 +29,12 @@ export function titleMatcher<T extends TitleFacts>(
   if (type) tests.push((title) => title.type === type);
   if (minRating) tests.push((title) => (title.rating ?? NaN) >= minRating);
   if (maxRuntime) tests.push((title) => (title.runtimeMin ?? NaN) <= maxRuntime);
-  if (yearFrom) tests.push((title) => (releaseYear(title) ?? NaN) >= yearFrom);
-  if (yearTo) tests.push((title) => (releaseYear(title) ?? NaN) <= yearTo);
+  if (yearFrom || yearTo) {
+    tests.push((title) => {
+      const year = releaseYear(title) ?? NaN;
+      return year >= (yearFrom ?? 0) && year <= (yearTo ?? Infinity);
+    });
+  }
   if (genres?.length) tests.push((title) => title.genres.some((genre) => genres.includes(genre)));
   if (excludedGenres?.length) {
     tests.push(

@@ -95,6 +95,22 @@ test('myServices uses the offers of the country', () => {
   expect(getPage({ filter: { myServices: true } }).names).toBe('C');
 });
 
+test('new offers invalidate the cached offers', () => {
+  const request = { filter: { myServices: true } };
+  getPage(request);
+  const newOffers = { [getId('A')]: offers[getId('C')] };
+  expect(getPage(request, new CatalogueView(titles, [], 'US', newOffers)).names).toBe('A');
+});
+
+test('myServices excludes rentals and expired offers', () => {
+  const view = new CatalogueView(titles, [], 'US', {
+    [getId('A')]: [{ serviceId: 'netflix', kind: 'rent' }],
+    [getId('B')]: [{ serviceId: 'netflix', kind: 'subscription', leavesOn: '2025-12-31' }],
+    [getId('C')]: [{ serviceId: 'netflix', kind: 'subscription', leavesOn: '2026-01-01' }],
+  });
+  expect(getPage({ filter: { myServices: true } }, view).names).toBe('C');
+});
+
 test('new trend scores invalidate the cached chart', () => {
   getPage({ chart: 'trending' });
   const updated = new CatalogueView(titles, [createTrend('E', 1)], 'US', offers);

@@ -1,39 +1,66 @@
 import type { browseCalls } from '@/domain/calls/browseCalls';
 import type { CheckedRequestOf } from '@/domain/calls/call';
 import type { CardPage } from '@/domain/calls/titleCalls';
+import { titleMatcher } from '@/domain/policies/titleMatcher';
 import type { CatalogueView } from '../catalogue/CatalogueView';
 import { hiddenGemTest } from '../pick/hiddenGems';
 import type { CatalogueTitle } from '../snapshot/pointer';
 import { getChartOrder, getSortOrder } from './catalogueOrders';
+import { getFilterRows, getIndexById, getOfferColumn, type FilterRow } from './filterIndex';
+
+type BrowseRequest = CheckedRequestOf<typeof browseCalls.browse>;
 
 function hasCredit({ directors, cast }: CatalogueTitle, person: string): boolean {
   return Boolean(directors?.includes(person) || cast?.includes(person));
 }
 
-export function browseCatalogue(
-  catalogue: CatalogueView,
-  request: CheckedRequestOf<typeof browseCalls.browse>,
-): CardPage {
-  const { context, chart, person, filter, sort, watchedIds, offset, limit } = request;
+/** Holds 1 at the index of each title that matches `request`. */
+function buildMatchMask(catalogue: CatalogueView, request: BrowseRequest): Uint8Array {
+  const { context, filter, person, hiddenGems, watchedIds } = request;
   const { titles } = catalogue;
-  const passesFilter = catalogue.matcher(filter, context, watchedIds);
-  const isHiddenGem = request.hiddenGems && hiddenGemTest(titles);
+  const offerColumn = getOfferColumn(catalogue);
+  const isHiddenGem = hiddenGems && hiddenGemTest(titles);
+  const passesFilter = titleMatcher<FilterRow>(filter, {
+    context,
+    offersOf: (row) => offerColumn[row.index] ?? [],
+    // Applied below, with one lookup per watched id instead of one per title.
+    isWatched: () => false,
+  });
 
-  // One pass in storage order is several times faster than visiting the titles in sorted order.
-  const matchMask = titles.map(
-    (title) =>
-      (!person || hasCredit(title, person)) &&
-      (!isHiddenGem || isHiddenGem(title)) &&
-      passesFilter(title),
-  );
-  const chartMatches = chart
-    ? getChartOrder(catalogue, chart).filter((index) => matchMask[index])
-    : [];
-  for (const index of chartMatches) matchMask[index] = false;
-  const otherMatches = getSortOrder(catalogue, sort).filter((index) => matchMask[index]);
+  const mask = new Uint8Array(titles.length);
+  for (const row of getFilterRows(titles)) {
+    if (person && !hasCredit(row.title, person)) continue;
+    if (isHiddenGem && !isHiddenGem(row.title)) continue;
+    if (passesFilter(row)) mask[row.index] = 1;
+  }
+  const indexById = getIndexById(titles);
+  for (const imdbId of filter.hideWatched ? watchedIds : []) {
+    const index = indexById.get(imdbId);
+    if (index !== undefined) mask[index] = 0;
+  }
+  return mask;
+}
 
-  const charted = request.afterChart ? [] : chartMatches;
+/** Returns the indices in `order` that are set in `mask`, and clears them so that none repeats. */
+function takeMatches(mask: Uint8Array, order: readonly number[]): number[] {
+  const matches: number[] = [];
+  for (const index of order) {
+    if (mask[index]) matches.push(index);
+    mask[index] = 0;
+  }
+  return matches;
+}
+
+export function browseCatalogue(catalogue: CatalogueView, request: BrowseRequest): CardPage {
+  const { chart, afterChart, sort, offset, limit } = request;
+  const mask = buildMatchMask(catalogue, request);
+  const chartMatches = chart ? takeMatches(mask, getChartOrder(catalogue, chart)) : [];
+  const otherMatches = takeMatches(mask, getSortOrder(catalogue, sort));
+
+  const charted = afterChart ? [] : chartMatches;
   const matches = charted.concat(otherMatches);
-  const page = matches.slice(offset, offset + limit).flatMap((index) => titles[index] ?? []);
+  const page = matches
+    .slice(offset, offset + limit)
+    .flatMap((index) => catalogue.titles[index] ?? []);
   return { cards: page.map(catalogue.cardOf), total: matches.length, charted: charted.length };
 }

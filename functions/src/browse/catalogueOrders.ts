@@ -6,6 +6,7 @@ import { rankChart } from '@/domain/policies/charts';
 import type { CatalogueView } from '../catalogue/CatalogueView';
 import { derived } from '../catalogue/derived';
 import type { CatalogueTitle } from '../snapshot/pointer';
+import { getIndexById } from './filterIndex';
 
 type Titles = readonly CatalogueTitle[];
 /** Indices into the catalogue's titles. Each order is computed once per snapshot. */
@@ -34,19 +35,19 @@ const getSortOrders = derived((titles: Titles) =>
 );
 
 /** Titles and trends are published separately, and a change in either invalidates the charts. */
-const getChartOrders = derived((byId: CatalogueView['byId']) => {
-  const indexByTitle = new Map([...byId.values()].map((title, index) => [title, index]));
-  return derived((trends: readonly TrendScore[]) =>
-    memoize((chart: Chart): Order =>
-      rankChart(chart, trends, byId).flatMap((title) => indexByTitle.get(title) ?? []),
-    ),
-  );
-});
+const getChartCaches = derived((_titles: Titles) =>
+  derived((_trends: readonly TrendScore[]): Partial<Record<Chart, Order>> => ({})),
+);
 
 export function getSortOrder({ titles }: CatalogueView, sort: CatalogueSort): Order {
   return getSortOrders(titles)(sort);
 }
 
-export function getChartOrder({ byId, trends }: CatalogueView, chart: Chart): Order {
-  return getChartOrders(byId)(trends)(chart);
+export function getChartOrder({ titles, byId, trends }: CatalogueView, chart: Chart): Order {
+  const indexById = getIndexById(titles);
+  const cache = getChartCaches(titles)(trends);
+  cache[chart] ??= rankChart(chart, trends, byId).flatMap(
+    ({ imdbId }) => indexById.get(imdbId) ?? [],
+  );
+  return cache[chart];
 }
