@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   actions: { pointerEvents: 'box-none' },
   wideHeadline: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACE.lg },
+  // Reserves both lines, so that the name does not move when the plot loads.
+  plot: { minHeight: 2 * (TYPE.body.lineHeight ?? 0) },
   shrinks: { flexShrink: 1 },
   pill: {
     flexShrink: 1,
@@ -96,7 +98,11 @@ function Answer({ card, wide }: { card: TitleCard; wide: boolean }): ReactNode {
 
 function Plot({ imdbId }: { imdbId: string }): ReactNode {
   const plot = useCall(titleCalls.resolve, { imdbId }).data?.title.plot;
-  return <Text numberOfLines={2}>{plot}</Text>;
+  return (
+    <Text numberOfLines={2} style={styles.plot}>
+      {plot}
+    </Text>
+  );
 }
 
 export function Billboard({ card, caption, rank }: Props): ReactNode {
@@ -125,7 +131,7 @@ export function Billboard({ card, caption, rank }: Props): ReactNode {
             {rank !== undefined && <Text variant="display">{rank}</Text>}
             <Text variant="overline">{caption}</Text>
           </Row>
-          <Column fill={wide} gap="xs" style={styles.untouchable}>
+          <Column gap="xs" style={styles.untouchable}>
             <View style={wide && styles.wideHeadline}>
               <Text
                 aria-hidden

@@ -21,7 +21,7 @@ const ONE_ROW_FROM = 920;
 
 const styles = StyleSheet.create({
   top: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs, gap: SPACE.xs },
-  aboveOneRow: { paddingTop: SPACE.lg },
+  besideRail: { paddingTop: SPACE.lg },
   searchInRow: { marginHorizontal: SPACE.lg },
 });
 
@@ -45,8 +45,9 @@ function SearchBar({ inRow }: { inRow?: boolean }): ReactNode {
 
 export function ScrollingBar({ chart, setChart, cutOff }: DiscoverModel): ReactNode {
   const oneRow = useOneRow();
+  const { hasRail } = useLayout();
   return (
-    <Gutters maxWidth={GRID_WIDTH} style={[styles.top, oneRow && styles.aboveOneRow]}>
+    <Gutters maxWidth={GRID_WIDTH} style={[styles.top, hasRail && styles.besideRail]}>
       <UnseenHeading title="Discover" />
       {(!oneRow || cutOff) && (
         <Row gap="sm">

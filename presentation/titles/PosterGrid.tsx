@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit/array';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TitleCard } from '@/domain/entities/title';
+import { RecyclingList } from '../components/RecyclingList';
 import { useScrollPadding } from '../components/Screen';
 import { Bone, Skeleton } from '../components/Skeleton';
 import { Column } from '../components/Stacks';
@@ -103,7 +104,7 @@ export function PosterGrid({
 
   return (
     <GridBarsContext value={{ top, pinned }}>
-      <FlashList
+      <RecyclingList
         ref={list}
         testID="poster-grid"
         data={buildRows(cards, columns, divider?.after)}

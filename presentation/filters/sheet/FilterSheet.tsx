@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { countOfType } from '@/domain/policies/filterParts';
 import { Button } from '../../components/Button';
 import { Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Column } from '../../components/Stacks';
 import { ToggleRow } from '../../components/ToggleRow';
+import { SPACE } from '../../constants/metrics';
 import type { FilterControlProps, FilterProps } from '../filterProps';
 import { TypeSegments } from '../TypeSegments';
 import { useMatchCount } from '../useMatchCount';
@@ -22,13 +24,15 @@ const RATINGS = [undefined, 6, 7, 8, 9].map((value) => ({
 function MinimumRating({ filter, onChange }: FilterProps): ReactNode {
   return (
     <FilterSection title="Minimum rating">
-      <Segmented
-        amber
-        label="Minimum rating"
-        segments={RATINGS}
-        value={filter.minRating}
-        onChange={(minRating) => onChange({ ...filter, minRating })}
-      />
+      <View style={{ paddingVertical: SPACE.xs }}>
+        <Segmented
+          amber
+          label="Minimum rating"
+          segments={RATINGS}
+          value={filter.minRating}
+          onChange={(minRating) => onChange({ ...filter, minRating })}
+        />
+      </View>
     </FilterSection>
   );
 }

@@ -14,7 +14,7 @@ import { sliderAccess } from './sliderAccess';
 const FIRST_YEAR = 1920;
 const RUNTIME = { min: 20, max: 210, step: 10 };
 
-const KNOB = 24;
+const KNOB = 28;
 
 const useStyles = themedStyles((colours) => ({
   slider: {
@@ -29,7 +29,15 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  knob: { width: KNOB, height: KNOB, borderRadius: RADIUS.pill, backgroundColor: colours.text },
+  // The border keeps two overlapping thumbs distinguishable.
+  knob: {
+    width: KNOB,
+    height: KNOB,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colours.surface,
+    backgroundColor: colours.text,
+  },
 }));
 
 function Thumb(): ReactNode {
