@@ -8,7 +8,7 @@ import { mergeEntry, mergeRows } from './mergeEntry';
 import { planLists, type ListContext, type ListPlan } from './planLists';
 
 /** The viewer's data before the import. */
-export interface ImportContext extends ListContext {
+interface ImportContext extends ListContext {
   entries: readonly LibraryEntry[];
   subscriptions: readonly Subscription[];
   hiddenTitles: readonly HiddenTitle[];

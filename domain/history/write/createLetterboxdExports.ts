@@ -9,7 +9,7 @@ const MAX_FILMS_PER_FILE = 10_000;
 
 type ExportedStatus = 'watched' | 'watchlist';
 
-export interface LetterboxdExport {
+interface LetterboxdExport {
   status: ExportedStatus;
   /** Set when the films of one status need several files. */
   partNumber?: number;

@@ -10,10 +10,8 @@ import type { ImportPlan } from '@/domain/history/planImport';
 import type { ImportSummary } from '@/domain/history/summarizeImport';
 import { countOf } from '@/domain/policies/wording';
 import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Stacks';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/metrics';
 import { SettingsGroup } from '../../settings/SettingsGroup';
+import { DetailRow } from '../DetailRow';
 
 interface Props {
   plan: ImportPlan;
@@ -70,15 +68,12 @@ export function ImportNotes({ plan, summary }: Props): ReactNode {
   return (
     <SettingsGroup title="Good to know">
       {notes.map(({ icon, label, detail }) => (
-        <Row key={label} accessible gap="md" style={{ paddingVertical: SPACE.md }}>
-          <Icon glyph={icon} size={22} tone="muted" />
-          <Column fill>
-            <Text variant="bodyBold">{label}</Text>
-            <Text variant="caption" tone="muted">
-              {detail}
-            </Text>
-          </Column>
-        </Row>
+        <DetailRow
+          key={label}
+          label={label}
+          detail={detail}
+          leading={<Icon glyph={icon} size={22} tone="muted" />}
+        />
       ))}
     </SettingsGroup>
   );

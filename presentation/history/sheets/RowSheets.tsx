@@ -1,16 +1,14 @@
 import { uniqBy } from 'es-toolkit/array';
 import downloadIcon from 'ionicons/dist/svg/download-outline.svg';
 import type { ReactNode } from 'react';
-import type { TitleCard } from '@/domain/entities/title';
 import type { ClassifiedRows } from '@/domain/history/classifyRows';
 import { listDistinctTitles } from '@/domain/history/matchHistory';
 import { createUnmatchedExport } from '@/domain/history/write/createUnmatchedExport';
 import { countOf, titleSummary } from '@/domain/policies/wording';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheet/Sheet';
-import { Column, Row } from '../../components/Stacks';
-import { Text } from '../../components/Text';
 import { Cover } from '../../covers/Cover';
+import { DetailRow } from '../DetailRow';
 import { useSaveFile } from '../useSaveFile';
 import { formatTitleReference } from './formatTitleReference';
 import { PagedRows } from './PagedRows';
@@ -20,30 +18,6 @@ const PAGE_SIZE = 50;
 interface Props {
   rows: ClassifiedRows;
   onClose: () => void;
-}
-
-interface DetailRowProps {
-  label: string;
-  detail?: string;
-  card?: TitleCard;
-}
-
-function DetailRow({ label, detail, card }: DetailRowProps): ReactNode {
-  return (
-    <Row accessible gap="md" style={{ paddingVertical: 10 }}>
-      {card && <Cover title={card} width={32} />}
-      <Column fill>
-        <Text variant="bodyBold" numberOfLines={3}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
-    </Row>
-  );
 }
 
 export function MatchedSheet({ rows, onClose }: Props): ReactNode {
@@ -57,7 +31,8 @@ export function MatchedSheet({ rows, onClose }: Props): ReactNode {
         renderItem={({ imdbId, title }) => {
           const card = rows.cards.get(imdbId);
           if (!card) return <DetailRow label={formatTitleReference(title)} />;
-          return <DetailRow card={card} label={card.name} detail={titleSummary(card)} />;
+          const cover = <Cover title={card} width={32} />;
+          return <DetailRow leading={cover} label={card.name} detail={titleSummary(card)} />;
         }}
       />
     </Sheet>
