@@ -8,6 +8,7 @@ import {
   initializeFirestore,
   query,
   setDoc,
+  setLogLevel,
   where,
 } from 'firebase/firestore/lite';
 import { beforeAll, expect, test, vi } from 'vitest';
@@ -41,6 +42,9 @@ const LIBRARY = [
   { imdbId: SAVED, status: 'watchlist', addedAt: 2 },
   { imdbId: WATCHED, status: 'watched', addedAt: 3, finishedAt: 3, userRating: 2 },
 ];
+
+// The SDK logs a warning for every expected permission-denied response.
+setLogLevel('error');
 
 let me, myOtherFriend;
 
