@@ -7,7 +7,7 @@ import type { FollowList } from './FriendsRemote';
 /** A healthy listener also falls behind for a moment, as it starts and as documents leave it. */
 const PATIENCE_MS = 4000;
 
-export interface FollowedList<Item> extends Watchable<LiveList<Item>> {
+interface FollowedList<Item> extends Watchable<LiveList<Item>> {
   /** Does nothing when it has started already. */
   start: () => void;
   stop: () => void;

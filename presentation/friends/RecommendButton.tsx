@@ -1,26 +1,34 @@
 import plane from 'ionicons/dist/svg/paper-plane-outline.svg';
 import { useState, type ReactNode } from 'react';
+import { createStore } from 'zustand/vanilla';
 import type { TitleCard } from '@/domain/entities/title';
 import { Button } from '../components/Button';
 import { usePorts } from '../di/AppPorts';
+import { useViewer } from '../di/ViewerContext';
+import { useSelected } from '../hooks/useWatchable';
 import { deferred } from '../shell/deferred';
 import type { Draft } from './picker/useFriendPicker';
 
 const FriendPicker = deferred(async () => (await import('./picker/FriendPicker')).FriendPicker);
 
+/** Keyed by uid and IMDb id. Outside React state, because a layout change remounts the button. */
+const drafts = createStore<Record<string, Draft | undefined>>(() => ({}));
+
 export function RecommendButton({ card }: { card: TitleCard }): ReactNode {
   const { device } = usePorts();
-  const [draft, setDraft] = useState<Draft>();
+  const draftKey = `${useViewer().uid}/${card.imdbId}`;
+  const draft = useSelected(drafts, (state) => state[draftKey]);
+  const setDraft = (value: Draft | undefined): void => drafts.setState({ [draftKey]: value });
   const [isOpen, setIsOpen] = useState(false);
 
-  function open(): void {
+  function openPicker(): void {
     setDraft(draft ?? { sendId: device.newId(), toIds: [], note: '' });
     setIsOpen(true);
   }
 
   return (
     <>
-      <Button label="Recommend" kind="secondary" small icon={plane} onPress={open} />
+      <Button label="Recommend" kind="secondary" small icon={plane} onPress={openPicker} />
       {isOpen && draft && (
         <FriendPicker
           card={card}

@@ -76,6 +76,21 @@ test('the Friend Picker names the daily limit and keeps the note for a smaller s
   await expect.poll(() => getSentStates(viewer)).toEqual(['unread', 'unread']);
 });
 
+test('an unsent note survives closing the Friend Picker and a change of layout', async ({
+  page,
+}) => {
+  const { viewer } = await signUpFriends();
+  await openAs(page, viewer, HEAT_PATH);
+  await clickButton(page, 'Recommend');
+  await page.getByRole('textbox', { name: 'Note' }).fill(NOTE);
+  await clickButton(page, 'Close');
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(getFriendsTab(page)).toBeVisible();
+  await clickButton(page, 'Recommend');
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue(NOTE);
+});
+
 test('Title Detail shows who recommended an added title, with the note', async ({ page }) => {
   const { viewer, friend } = await signUpFriends();
   await sendRecommendation(friend, viewer, 'Heat', NOTE);
