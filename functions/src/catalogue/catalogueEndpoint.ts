@@ -26,6 +26,7 @@ export function catalogueEndpoint(server: Server): Endpoint {
       ...createHistoryHandlers(load),
     },
     access: viewersOnly,
-    options: { memory: '2GiB', concurrency: 40 },
+    // Node takes half of this as its heap, and a catalogue at the import limits fills 1 GB.
+    options: { memory: '4GiB', concurrency: 40 },
   });
 }
