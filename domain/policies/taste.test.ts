@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { erasOf, tasteOf, yearsWatched } from './taste';
+import { erasOf, computeTaste, getWatchedYears } from './taste';
 
 const saved = (name, card, entry = {}) => ({
   card: { name, type: 'movie', year: '', genres: [], ...card },
@@ -46,7 +46,7 @@ const library = [
 ];
 
 it('sums up the watched titles, and guesses no unknown length', () => {
-  const taste = tasteOf(library);
+  const taste = computeTaste(library);
   expect(taste).toMatchObject({
     titles: 4,
     minutes: 117 + 94 + 44 * 14,
@@ -60,13 +60,13 @@ it('sums up the watched titles, and guesses no unknown length', () => {
 });
 
 it('finds where the viewer differs from the crowd by more than rounding', () => {
-  expect(tasteOf(library)).toMatchObject({ likedMore: [library[1]], likedLess: [library[0]] });
+  expect(computeTaste(library)).toMatchObject({ likedMore: [library[1]], likedLess: [library[0]] });
 });
 
 it('keeps to a year by the watched day', () => {
-  expect(yearsWatched(library)).toEqual(['2026', '2025']);
-  expect(tasteOf(library, '2026')).toMatchObject({ titles: 2, averageStars: 5 });
-  expect(tasteOf(library, '2019')).toMatchObject({
+  expect(getWatchedYears(library)).toEqual(['2026', '2025']);
+  expect(computeTaste(library, '2026')).toMatchObject({ titles: 2, averageStars: 5 });
+  expect(computeTaste(library, '2019')).toMatchObject({
     titles: 0,
     averageStars: undefined,
     decades: [],
@@ -74,7 +74,7 @@ it('keeps to a year by the watched day', () => {
 });
 
 it('gathers the oldest decades when they do not all fit', () => {
-  const { decades } = tasteOf(library);
+  const { decades } = computeTaste(library);
   expect(erasOf(decades, 4)).toHaveLength(4);
   expect(erasOf(decades, 2)).toEqual([
     { yearTo: 1999, count: 2 },

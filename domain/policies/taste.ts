@@ -1,5 +1,4 @@
-import { uniq } from 'es-toolkit/array';
-import { mean, range, sum, sumBy } from 'es-toolkit/math';
+import { range, sum, sumBy } from 'es-toolkit/math';
 import type { Genre } from '@/domain/entities/genre';
 import type { LibraryEntry } from '@/domain/entities/libraryEntry';
 import type { SavedTitle } from '@/domain/entities/savedTitle';
@@ -31,39 +30,42 @@ export interface Taste {
 /** In points out of ten. Stars come in steps of two, so less than this is rounding. */
 const DISAGREEMENT = 1.5;
 
-function tally<Value>(values: readonly Value[]): Tally<Value>[] {
-  const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return Array.from(counts, ([value, count]) => ({ value, count })).sort(
-    (a, b) => b.count - a.count || (a.value < b.value ? -1 : 1),
-  );
+function increment<Value>(counts: Map<Value, number>, value: Value): void {
+  counts.set(value, (counts.get(value) ?? 0) + 1);
 }
 
-function tallyOver(scale: number[], values: readonly number[]): Tally<number>[] {
-  const found = tally(values);
-  return scale.map((value) => found.find((bar) => bar.value === value) ?? { value, count: 0 });
+function rankByCount<Value>(counts: ReadonlyMap<Value, number>, minCount = 1): Tally<Value>[] {
+  return Array.from(counts, ([value, count]) => ({ value, count }))
+    .filter(({ count }) => count >= minCount)
+    .sort((a, b) => b.count - a.count || (a.value < b.value ? -1 : 1));
+}
+
+function createHistogram(bins: number[], counts: ReadonlyMap<number, number>): Tally<number>[] {
+  return bins.map((value) => ({ value, count: counts.get(value) ?? 0 }));
+}
+
+function createDecadeHistogram(counts: ReadonlyMap<number, number>): Tally<number>[] {
+  if (counts.size === 0) return [];
+  const bins = range(Math.min(...counts.keys()), Math.max(...counts.keys()) + 1, 10);
+  return createHistogram(bins, counts);
 }
 
 /** A series' runtime is one episode's. Zero when unknown. */
-function minutesOf({ type, runtimeMin = 0, episodeCounts = [] }: TitleFacts): number {
+function getTotalMinutes({ type, runtimeMin = 0, episodeCounts = [] }: TitleFacts): number {
   return type === 'series' ? runtimeMin * sum(episodeCounts) : runtimeMin;
 }
 
-function decadesOf(watched: readonly SavedTitle[]): Tally<number>[] {
-  const decades = watched
-    .flatMap(({ card }) => releaseYear(card) ?? [])
-    .map((year) => year - (year % 10));
-  if (decades.length === 0) return [];
-  const seen = uniq(decades);
-  return tallyOver(range(Math.min(...seen), Math.max(...seen) + 1, 10), decades);
+/** The viewer's rating minus the crowd's, in points out of ten. Zero when either is unknown. */
+function getRatingGap({ entry, card }: SavedTitle): number {
+  return entry.userRating && card.rating ? entry.userRating * 2 - card.rating : 0;
 }
 
-function furthestFromCrowd(watched: readonly SavedTitle[], direction: 1 | -1): SavedTitle[] {
-  const gapOf = ({ entry, card }: SavedTitle): number =>
-    entry.userRating && card.rating ? direction * (entry.userRating * 2 - card.rating) : 0;
+function findDisagreements(watched: readonly SavedTitle[], direction: 1 | -1): SavedTitle[] {
   return watched
-    .filter((saved) => gapOf(saved) >= DISAGREEMENT)
-    .sort((a, b) => gapOf(b) - gapOf(a));
+    .map((title) => ({ title, gap: direction * getRatingGap(title) }))
+    .filter(({ gap }) => gap >= DISAGREEMENT)
+    .sort((a, b) => b.gap - a.gap)
+    .map(({ title }) => title);
 }
 
 /** In all time, unless a year is given. */
@@ -72,35 +74,48 @@ export function wasWatchedIn({ status, watchedOn = '' }: LibraryEntry, year = ''
 }
 
 /** Latest first. */
-export function yearsWatched(library: readonly SavedTitle[]): string[] {
-  const years = library
-    .filter(({ entry }) => wasWatchedIn(entry))
-    .flatMap(({ entry }) => entry.watchedOn?.slice(0, 4) ?? []);
-  return uniq(years).sort().reverse();
+export function getWatchedYears(library: readonly SavedTitle[]): string[] {
+  const years = new Set<string>();
+  for (const { entry } of library) {
+    if (entry.status === 'watched' && entry.watchedOn) years.add(entry.watchedOn.slice(0, 4));
+  }
+  return [...years].sort().reverse();
 }
 
 /** The figures of the titles marked Watched, in one year or in all time. */
-export function tasteOf(library: readonly SavedTitle[], year?: string): Taste {
+export function computeTaste(library: readonly SavedTitle[], year?: string): Taste {
   const watched = library.filter(({ entry }) => wasWatchedIn(entry, year));
-  const lengths = watched.map(({ card }) => minutesOf(card));
-  const ratings = watched.flatMap(({ entry }) => entry.userRating ?? []);
+  const starCounts = new Map<number, number>();
+  const genreCounts = new Map<Genre, number>();
+  const directorCounts = new Map<string, number>();
+  const decadeCounts = new Map<number, number>();
+  for (const { entry, card } of watched) {
+    if (entry.userRating) increment(starCounts, entry.userRating);
+    for (const genre of card.genres) increment(genreCounts, genre);
+    for (const director of card.directors ?? []) increment(directorCounts, director);
+    const releasedIn = releaseYear(card);
+    if (releasedIn) increment(decadeCounts, releasedIn - (releasedIn % 10));
+  }
+
+  const lengths = watched.map(({ card }) => getTotalMinutes(card));
+  const stars = createHistogram([1, 2, 3, 4, 5], starCounts);
+  const ratedCount = sumBy(stars, ({ count }) => count);
+  const starTotal = sumBy(stars, ({ value, count }) => value * count);
   return {
     titles: watched.length,
     minutes: sum(lengths),
     unmeasured: lengths.filter((minutes) => minutes === 0).length,
-    stars: tallyOver([1, 2, 3, 4, 5], ratings),
-    averageStars: ratings.length > 0 ? mean(ratings) : undefined,
-    genres: tally(watched.flatMap(({ card }) => card.genres)),
-    directors: tally(watched.flatMap(({ card }) => card.directors ?? [])).filter(
-      ({ count }) => count > 1,
-    ),
-    decades: decadesOf(watched),
-    likedMore: furthestFromCrowd(watched, 1),
-    likedLess: furthestFromCrowd(watched, -1),
+    stars,
+    averageStars: ratedCount > 0 ? starTotal / ratedCount : undefined,
+    genres: rankByCount(genreCounts),
+    directors: rankByCount(directorCounts, 2),
+    decades: createDecadeHistogram(decadeCounts),
+    likedMore: findDisagreements(watched, 1),
+    likedLess: findDisagreements(watched, -1),
   };
 }
 
-export interface Era {
+interface Era {
   /** Absent for the era that gathers the oldest decades. */
   yearFrom?: number;
   yearTo: number;

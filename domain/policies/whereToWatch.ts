@@ -82,7 +82,7 @@ export function verdictLine(verdict: Verdict, serviceName: (id: string) => strin
   }
 }
 
-export interface OfferRow {
+interface OfferRow {
   kind: Offer['kind'];
   offers: Offer[];
 }

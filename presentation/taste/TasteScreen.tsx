@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import starOutline from 'ionicons/dist/svg/star-outline.svg';
 import type { ReactNode } from 'react';
-import { tasteOf, wasWatchedIn, yearsWatched } from '@/domain/policies/taste';
+import { computeTaste, wasWatchedIn, getWatchedYears } from '@/domain/policies/taste';
 import { countOf } from '@/domain/policies/wording';
 import { BackHeader } from '../components/BackHeader';
 import { Button } from '../components/Button';
@@ -16,6 +16,7 @@ import { RADIUS, SPACE } from '../constants/metrics';
 import { useViewer } from '../di/ViewerContext';
 import { EmptySeat } from '../drawings/EmptySeat';
 import { useSelected, useWatchable } from '../hooks/useWatchable';
+import { useWatchableInFocus } from '../hooks/useWatchableInFocus';
 import { useSavedTitles } from '../library/useSavedTitles';
 import { HoursCard } from './HoursCard';
 import { TasteCharts } from './TasteCharts';
@@ -79,11 +80,11 @@ export function TasteScreen(): ReactNode {
   const unknownIds = useWatchable(catalogue.unknownIds);
   const library = useSavedTitles();
   const complete = useSelected(store.sync, (sync) => sync.complete);
-  const wanted = useLocalSearchParams().year;
-  const years = yearsWatched(library);
-  const year = years.find((known) => known === wanted);
-  const taste = tasteOf(library, year);
-  const watched = useWatchable(store.entries).filter((entry) => wasWatchedIn(entry, year));
+  const requestedYear = useLocalSearchParams().year;
+  const years = getWatchedYears(library);
+  const year = years.find((known) => known === requestedYear);
+  const taste = computeTaste(library, year);
+  const watched = useWatchableInFocus(store.entries).filter((entry) => wasWatchedIn(entry, year));
   const cardless = watched.length - taste.titles;
   return (
     <Screen title="Your taste">

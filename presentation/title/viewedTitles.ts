@@ -10,7 +10,7 @@ const viewedTitleSchema = titleCardSchema
   .merge(titleSchema)
   .extend({ viewedOn: calendarDaySchema });
 /** A whole title with one country's offers. */
-export type ViewedTitle = z.infer<typeof viewedTitleSchema>;
+type ViewedTitle = z.infer<typeof viewedTitleSchema>;
 
 const keyOf = (uid: string): string => accountKey(uid, 'viewedTitles');
 
