@@ -1,7 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { union } from 'es-toolkit/array';
 import { browseCalls } from '@/domain/calls/browseCalls';
-import type { TitleCard } from '@/domain/entities/title';
 import type { TitleFilter } from '@/domain/entities/titleFilter';
 import { hasFailed } from '../hooks/hasFailed';
 import { useCall } from '../hooks/useCall';

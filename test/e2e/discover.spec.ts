@@ -2,7 +2,13 @@ import { seedEntries } from '@/dev/seedRecords';
 import { signUp } from '@/dev/testClient';
 import { expectAccessible } from './support/accessibility';
 import { expect, openAs, openAsNewViewer, test } from './support/app';
-import { getPosters, getScrollTop, getVisibleLabels, scrollGridUntil } from './support/posterGrid';
+import {
+  getGrid,
+  getPosters,
+  getScrollTop,
+  getVisibleLabels,
+  scrollGridUntil,
+} from './support/posterGrid';
 
 const getBillboard = (page) => page.getByTestId('billboard');
 
@@ -117,4 +123,17 @@ test('offline, loaded titles stay visible, and another chart loads on reconnecti
   await context.setOffline(false);
   await expect(getBillboard(page)).toBeVisible();
   await expect(page.getByText('You’re offline')).toBeHidden();
+});
+
+test('a page that fails to load is fetched again without further scrolling', async ({ page }) => {
+  await page.route('**/catalogue', (route) => route.abort());
+  await openAsNewViewer(page);
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await scrollGridUntil(page, () => retryButton.isVisible());
+  const getContentHeight = () => getGrid(page).evaluate((grid) => grid.scrollHeight);
+  const firstPageHeight = await getContentHeight();
+
+  await page.unroute('**/catalogue');
+  await expect.poll(getContentHeight).toBeGreaterThan(2 * firstPageHeight);
+  await expect(retryButton).toBeHidden();
 });
