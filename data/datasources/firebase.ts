@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { noop, once } from 'es-toolkit/function';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 import type { FirestoreSettings } from 'firebase/firestore';
@@ -9,8 +9,9 @@ import { authPersistence } from './authPersistence';
 export interface FirebaseConnection {
   auth: Auth;
   functions: Functions;
-  /** Loaded on first use: Firestore is the largest library, and the first screen does without it. */
+  /** Waits for `enableDatabase`: Firestore is the largest library, and a cached start needs none of it. */
   database: () => Promise<Database>;
+  enableDatabase: () => void;
 }
 
 export function connectFirebase(
@@ -21,9 +22,12 @@ export function connectFirebase(
   const open = once((module: typeof import('../firestore/openDatabase')) =>
     module.openDatabase(app, firestoreSettings),
   );
+  let enableDatabase = noop;
+  const enabled = new Promise<void>((resolve) => (enableDatabase = resolve));
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
     functions: getFunctions(app),
-    database: () => import('../firestore/openDatabase').then(open),
+    database: () => enabled.then(() => import('../firestore/openDatabase')).then(open),
+    enableDatabase,
   };
 }

@@ -36,6 +36,7 @@ export function followAccount(
   }
 
   function onNeedsServer(): void {
+    parts.firebase.enableDatabase();
     needsServer = true;
     if (isUnreachable) hear('unreachable');
   }
@@ -57,7 +58,8 @@ export function followAccount(
   }
 
   void readKept(parts.storage, key, accountSchema).then(async (kept) => {
-    if (kept && isOpen && !account) await take(kept);
+    if (!kept) parts.firebase.enableDatabase();
+    else if (isOpen && !account) await take(kept);
   });
   const stopListening = keepListening(async (onFailure) => {
     const database = await parts.firebase.database().catch((error: unknown) => {

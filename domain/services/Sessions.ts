@@ -21,6 +21,8 @@ export type Session =
 
 export interface Sessions {
   current: Watchable<Session>;
+  /** A session that opened from the device's cache does not sync until this is called. */
+  startSync: () => void;
   signIn: (googleIdToken: string) => Promise<void>;
   /** Also clears what the account kept on this device, unsent edits included. */
   signOut: (notice?: 'beingDeleted') => Promise<void>;

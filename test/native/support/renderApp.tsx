@@ -31,7 +31,7 @@ export async function renderApp(
   onAuthStateChanged.mockImplementation((_auth, onUser) => queueMicrotask(() => onUser(user)));
   functionsBackend.mockReturnValue(fakeBackend);
 
-  const firebase = { database: async () => createFakeDatabase(account) };
+  const firebase = { database: async () => createFakeDatabase(account), enableDatabase: jest.fn() };
   startApp({ ...assemblePorts(firebase), billing: localBilling, adSlot: placeholderAds, ...ports });
   renderRootComponent();
 }
