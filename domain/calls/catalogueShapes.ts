@@ -9,7 +9,7 @@ import {
 /** The one function that holds the catalogue in memory. Several features add actions to it. */
 export const CATALOGUE_ENDPOINT = 'catalogue';
 
-export const MAX_IDS_A_CALL = 30_000;
+const MAX_IDS_A_CALL = 30_000;
 export const imdbIdsSchema = z.array(imdbIdSchema).max(MAX_IDS_A_CALL);
 
 /** Sent with a call, and not read from the profile, so that an unsynced change counts at once. */
