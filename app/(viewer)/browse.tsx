@@ -1,5 +1,3 @@
-import { deferred } from '@/presentation/shell/deferred';
+import { createLazyComponent } from '@/presentation/shell/createLazyComponent';
 
-export default deferred(
-  async () => (await import('@/presentation/browse/BrowseScreen')).BrowseScreen,
-);
+export default createLazyComponent('BrowseScreen');

@@ -26,6 +26,8 @@ interface Props<Value> {
 /** From this many tabs, the default gap overflows a phone, so they share its width instead. */
 const MIN_SPREAD_TAB_COUNT = 4;
 const MIN_FULL_SIZE_WIDTH = 375;
+/** Above this, whole tabs leave the screen with no sign that the row scrolls. */
+const MAX_FONT_SCALE = 1.3;
 
 const useStyles = themedStyles((colours) => ({
   list: { flexDirection: 'row', gap: SPACE.lg },
@@ -67,12 +69,17 @@ export function TextTabs<Value extends string>({
             style={[styles.tab, tab.value === value && styles.chosen]}
           >
             <View style={styles.labels}>
-              <Text variant={variant} tone={tab.value === value ? 'text' : 'faint'}>
+              <Text
+                variant={variant}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                tone={tab.value === value ? 'text' : 'faint'}
+              >
                 {tab.label}
               </Text>
               {tab.count !== undefined && (
                 <Text
                   variant="smallBold"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
                   tone={tab.value === value ? 'accentText' : 'faint'}
                   style={styles.count}
                 >

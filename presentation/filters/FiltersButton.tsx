@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { Badge } from '../components/Badge';
 import { Chip } from '../components/Chip';
 import { IconButton } from '../components/IconButton';
-import { deferred } from '../shell/deferred';
+import { createLazyComponent } from '../shell/createLazyComponent';
 import type { FilterControlProps } from './filterProps';
 import { useFilterParts } from './useFilterParts';
 
-const FilterSheet = deferred(async () => (await import('./sheet/FilterSheet')).FilterSheet);
+const FilterSheet = createLazyComponent('FilterSheet');
 
 interface Props extends FilterControlProps {
   iconOnly?: boolean;

@@ -6,10 +6,10 @@ import { Button } from '../components/Button';
 import { usePorts } from '../di/AppPorts';
 import { useViewer } from '../di/ViewerContext';
 import { useSelected } from '../hooks/useWatchable';
-import { deferred } from '../shell/deferred';
+import { createLazyComponent } from '../shell/createLazyComponent';
 import type { Draft } from './picker/useFriendPicker';
 
-const FriendPicker = deferred(async () => (await import('./picker/FriendPicker')).FriendPicker);
+const FriendPicker = createLazyComponent('FriendPicker');
 
 /** Keyed by uid and IMDb id. Outside React state, because a layout change remounts the button. */
 const drafts = createStore<Record<string, Draft | undefined>>(() => ({}));

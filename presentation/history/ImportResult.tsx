@@ -11,7 +11,7 @@ import { Button } from '../components/Button';
 import { MenuRow } from '../components/MenuRow';
 import { FilmReel } from '../drawings/FilmReel';
 import { CoverFan } from '../lists/CoverFan';
-import { SettingsGroup } from '../settings/SettingsGroup';
+import { MenuGroup } from '../components/MenuGroup';
 import { Introduction } from './Introduction';
 import { StepLayout } from './StepLayout';
 import { SyncProgress } from './SyncProgress';
@@ -68,11 +68,11 @@ export function ImportResult({ result, onRestart }: Props): ReactNode {
         }
       />
       <SyncProgress editCount={editCount} />
-      <SettingsGroup title="Next">
+      <MenuGroup title="Next">
         {actions.map((action) => (
           <MenuRow key={action.label} {...action} />
         ))}
-      </SettingsGroup>
+      </MenuGroup>
     </StepLayout>
   );
 }

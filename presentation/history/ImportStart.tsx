@@ -9,7 +9,7 @@ import { ProblemCard } from '../components/ProblemCard';
 import { Column } from '../components/Stacks';
 import { usePorts } from '../di/AppPorts';
 import { FilmReel } from '../drawings/FilmReel';
-import { SettingsGroup } from '../settings/SettingsGroup';
+import { MenuGroup } from '../components/MenuGroup';
 import { Footnote } from './Footnote';
 import { Introduction } from './Introduction';
 import { StepLayout } from './StepLayout';
@@ -56,7 +56,7 @@ export function ImportStart({ errorMessage, onPickFiles }: Props): ReactNode {
         detail="Everything you’ve watched, rated and saved, with its dates. You see a preview first."
       />
       <Column gap="md">
-        <SettingsGroup title="Get your file from">
+        <MenuGroup title="Get your file from">
           {SOURCES.map(({ name, instructions, url }) => (
             <MenuRow
               key={name}
@@ -67,7 +67,7 @@ export function ImportStart({ errorMessage, onPickFiles }: Props): ReactNode {
               onPress={() => void device.openLink(url)}
             />
           ))}
-        </SettingsGroup>
+        </MenuGroup>
         <Footnote>A Houselights export works too. {LIMITS}</Footnote>
       </Column>
     </StepLayout>

@@ -7,7 +7,7 @@ import { MenuRow } from '../components/MenuRow';
 import { Column } from '../components/Stacks';
 import { useViewer } from '../di/ViewerContext';
 import { useWatchable } from '../hooks/useWatchable';
-import { SettingsGroup } from '../settings/SettingsGroup';
+import { MenuGroup } from '../components/MenuGroup';
 import { Footnote } from './Footnote';
 import { useSaveFile } from './useSaveFile';
 
@@ -31,7 +31,7 @@ export function LetterboxdExports(): ReactNode {
   }
   return (
     <Column gap="sm">
-      <SettingsGroup title="For Letterboxd">
+      <MenuGroup title="For Letterboxd">
         {csvExports.map(({ status, partNumber, filmCount, createFile }) => (
           <MenuRow
             key={`${status} ${partNumber}`}
@@ -42,7 +42,7 @@ export function LetterboxdExports(): ReactNode {
             onPress={() => saveFile(createFile())}
           />
         ))}
-      </SettingsGroup>
+      </MenuGroup>
       <Footnote>
         {isLoadingCards
           ? 'Waiting for the names of your titles, which needs a connection.'

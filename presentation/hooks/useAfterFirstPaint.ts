@@ -1,6 +1,11 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** False in a component's first render, so that what lies below the fold does not hold up the rest. */
+/** False until a component's first frame, so that content below the fold does not delay it. */
 export function useAfterFirstPaint(): boolean {
-  return useDeferredValue(true, false);
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => startTransition(() => setHasPainted(true)));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+  return hasPainted;
 }

@@ -6,10 +6,10 @@ import { countOf } from '@/domain/policies/wording';
 import { Button } from '../components/Button';
 import { useViewer } from '../di/ViewerContext';
 import { useSelected, useWatchable } from '../hooks/useWatchable';
-import { deferred } from '../shell/deferred';
+import { createLazyComponent } from '../shell/createLazyComponent';
 import { countListsHolding } from './listContents';
 
-const AddToListSheet = deferred(async () => (await import('./AddToListSheet')).AddToListSheet);
+const AddToListSheet = createLazyComponent('AddToListSheet');
 
 interface Props {
   card: TitleCard;

@@ -8,9 +8,9 @@ import { Row } from '../components/Stacks';
 import { Text } from '../components/Text';
 import { SPACE } from '../constants/metrics';
 import { useEntry } from '../library/useEntryActions';
-import { deferred } from '../shell/deferred';
+import { createLazyComponent } from '../shell/createLazyComponent';
 
-const DiarySheet = deferred(async () => (await import('./DiarySheet')).DiarySheet);
+const DiarySheet = createLazyComponent('DiarySheet');
 
 /** The day that a saved title was watched, and its private note. */
 export function OwnDiary({ card }: { card: TitleCard }): ReactNode {

@@ -22,7 +22,7 @@ import { useOwnPreferences } from '../hooks/useOwnPreferences';
 import { useCheckout } from '../premium/useCheckout';
 import { ReminderSetting } from '../reminders/ReminderSetting';
 import { ProfileHeader } from './ProfileHeader';
-import { SettingsGroup } from './SettingsGroup';
+import { MenuGroup } from '../components/MenuGroup';
 import { SignOutRow } from './SignOutRow';
 import { WatchingSettings } from './WatchingSettings';
 
@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollBody maxWidth={WIDTH.dialog}>
         <ProfileHeader />
         <WatchingSettings />
-        <SettingsGroup title="Notifications">
+        <MenuGroup title="Notifications">
           <ReminderSetting />
           <ToggleRow
             icon={plane}
@@ -51,8 +51,8 @@ export function SettingsScreen(): ReactNode {
             on={notifyRecommendations}
             onChange={(on) => change({ notifyRecommendations: on })}
           />
-        </SettingsGroup>
-        <SettingsGroup title="Your data">
+        </MenuGroup>
+        <MenuGroup title="Your data">
           <MenuRow
             icon={download}
             label="Import your history"
@@ -83,8 +83,8 @@ export function SettingsScreen(): ReactNode {
             value=""
             onPress={() => router.push('/legal/terms')}
           />
-        </SettingsGroup>
-        <SettingsGroup title="Account">
+        </MenuGroup>
+        <MenuGroup title="Account">
           <MenuRow
             icon={refresh}
             label={checkout.isPending ? 'Restoring…' : 'Restore purchases'}
@@ -98,7 +98,7 @@ export function SettingsScreen(): ReactNode {
             tone="danger"
             onPress={() => router.push('/settings/delete')}
           />
-        </SettingsGroup>
+        </MenuGroup>
         <Text variant="caption" tone="faint" centred>
           Houselights {device.appVersion}
         </Text>

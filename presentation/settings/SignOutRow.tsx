@@ -1,5 +1,6 @@
 import logOut from 'ionicons/dist/svg/log-out-outline.svg';
 import { useState, type ReactNode } from 'react';
+import { countRefusedEdits } from '@/domain/policies/refusedChanges';
 import { countOf } from '@/domain/policies/wording';
 import { MenuRow } from '../components/MenuRow';
 import { QuestionSheet } from '../components/sheet/QuestionSheet';
@@ -9,7 +10,9 @@ import { useSelected } from '../hooks/useWatchable';
 
 export function SignOutRow(): ReactNode {
   const { sessions } = usePorts();
-  const waiting = useSelected(useViewer().store.sync, (sync) => sync.waiting);
+  const { store } = useViewer();
+  const queuedCount = useSelected(store.sync, (sync) => sync.waiting);
+  const unsavedCount = queuedCount + useSelected(store.refused, countRefusedEdits);
   const [asking, setAsking] = useState(false);
   const signOut = (): void => void sessions.signOut();
   return (
@@ -17,18 +20,18 @@ export function SignOutRow(): ReactNode {
       <MenuRow
         icon={logOut}
         label="Sign out"
-        onPress={() => (waiting > 0 ? setAsking(true) : signOut())}
+        onPress={() => (unsavedCount > 0 ? setAsking(true) : signOut())}
       />
       {asking && (
         <QuestionSheet
-          destructive={waiting > 0}
+          destructive={unsavedCount > 0}
           title="Sign out?"
           message={
-            waiting > 0
-              ? `Signing out now would lose ${countOf(waiting, 'change')} that this device has not sent yet. Connect and wait a moment to keep everything.`
+            unsavedCount > 0
+              ? `Signing out now would lose ${countOf(unsavedCount, 'change')} that only this device has. To keep everything, connect and check Library first.`
               : 'All your changes have now been sent.'
           }
-          yesLabel={waiting > 0 ? 'Sign out anyway' : 'Sign out'}
+          yesLabel={unsavedCount > 0 ? 'Sign out anyway' : 'Sign out'}
           noLabel="Stay signed in"
           onYes={signOut}
           onNo={() => setAsking(false)}

@@ -14,7 +14,7 @@ import { useOwnPreferences } from '../hooks/useOwnPreferences';
 import { useWatchable } from '../hooks/useWatchable';
 import { OwnCountrySheet } from '../preferences/OwnCountrySheet';
 import { useAppearance, type Appearance } from '../theme/appearance';
-import { SettingsGroup } from './SettingsGroup';
+import { MenuGroup } from '../components/MenuGroup';
 
 const APPEARANCES: Segment<Appearance>[] = [
   { value: 'system', label: 'Automatic' },
@@ -30,7 +30,7 @@ export function WatchingSettings(): ReactNode {
   const close = (): void => setSheet(undefined);
   return (
     <>
-      <SettingsGroup title="Watching">
+      <MenuGroup title="Watching">
         <MenuRow
           icon={heart}
           label="Favourite genres"
@@ -61,7 +61,7 @@ export function WatchingSettings(): ReactNode {
           value={`${hiddenTitles.length}`}
           onPress={() => router.push('/settings/hidden')}
         />
-      </SettingsGroup>
+      </MenuGroup>
       {sheet === 'country' && <OwnCountrySheet onClose={close} />}
       {sheet === 'appearance' && (
         <Sheet title="Appearance" subtitle="Automatic follows your device." onClose={close}>

@@ -4,12 +4,10 @@ import { ViewerContext } from '../di/ViewerContext';
 import { useWatchable } from '../hooks/useWatchable';
 import { SignInScreen } from '../welcome/SignInScreen';
 import { UnreachableScreen } from '../welcome/UnreachableScreen';
-import { deferred } from './deferred';
+import { createLazyComponent } from './createLazyComponent';
 import { ViewerShell } from './ViewerShell';
 
-const OnboardingScreen = deferred(
-  async () => (await import('../welcome/OnboardingScreen')).OnboardingScreen,
-);
+const OnboardingScreen = createLazyComponent('OnboardingScreen');
 
 /** Shows sign-in and onboarding in place, without redirecting, so the address asked for survives them. */
 export function SessionGate(): ReactNode {

@@ -4,7 +4,7 @@ import { FriendsProvider } from '../friends/FriendsProvider';
 import { useLayout } from '../hooks/useLayout';
 import { SyncAlerts } from '../sync/SyncAlerts';
 import { WatchContextProvider } from '../watch/WatchContextProvider';
-import { Housekeeping } from './Housekeeping';
+import { BackgroundTasks } from './BackgroundTasks';
 import { PlainStack } from './PlainStack';
 import { SideRail } from './SideRail';
 
@@ -24,7 +24,7 @@ export function ViewerShell(): ReactNode {
             <PlainStack />
           </View>
         </View>
-        <Housekeeping />
+        <BackgroundTasks />
         <SyncAlerts />
       </FriendsProvider>
     </WatchContextProvider>

@@ -4,12 +4,10 @@ import { STORAGE_FULL } from '@/domain/repositories/ViewerStore';
 import { showToast, toasts } from '../components/toast/toast';
 import { useViewer } from '../di/ViewerContext';
 import { useSelected, useWatchable } from '../hooks/useWatchable';
-import { deferred } from '../shell/deferred';
+import { createLazyComponent } from '../shell/createLazyComponent';
 import { refusalReview } from './refusalReview';
 
-const RefusedChangesSheet = deferred(
-  async () => (await import('./RefusedChangesSheet')).RefusedChangesSheet,
-);
+const RefusedChangesSheet = createLazyComponent('RefusedChangesSheet');
 
 /** Reports refused edits and full storage on whichever screen is open. */
 export function SyncAlerts(): ReactNode {

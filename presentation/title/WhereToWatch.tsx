@@ -7,14 +7,14 @@ import { Row } from '../components/Stacks';
 import { Text } from '../components/Text';
 import { HEIGHT, SPACE } from '../constants/metrics';
 import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
-import { deferred } from '../shell/deferred';
+import { createLazyComponent } from '../shell/createLazyComponent';
 import { OfferRows } from '../watch/OfferRows';
 import { OldInfoNote } from '../watch/OldInfoNote';
 import { ServiceCase } from '../watch/ServiceCase';
 import { useWatchContext } from '../watch/WatchContextProvider';
 
-const CountryCheck = deferred(async () => (await import('../watch/CountryCheck')).CountryCheck);
-const StreamsAbroad = deferred(async () => (await import('../watch/StreamsAbroad')).StreamsAbroad);
+const CountryCheck = createLazyComponent('CountryCheck');
+const StreamsAbroad = createLazyComponent('StreamsAbroad');
 
 interface Props {
   card: TitleCard;

@@ -1,5 +1,3 @@
-import { deferred } from '@/presentation/shell/deferred';
+import { createLazyComponent } from '@/presentation/shell/createLazyComponent';
 
-export default deferred(
-  async () => (await import('@/presentation/services/MyServicesScreen')).MyServicesScreen,
-);
+export default createLazyComponent('MyServicesScreen');

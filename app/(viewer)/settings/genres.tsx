@@ -1,5 +1,3 @@
-import { deferred } from '@/presentation/shell/deferred';
+import { createLazyComponent } from '@/presentation/shell/createLazyComponent';
 
-export default deferred(
-  async () => (await import('@/presentation/settings/GenresScreen')).GenresScreen,
-);
+export default createLazyComponent('GenresScreen');

@@ -1,6 +1,3 @@
-import { deferred } from '@/presentation/shell/deferred';
+import { createLazyComponent } from '@/presentation/shell/createLazyComponent';
 
-export default deferred(
-  async () =>
-    (await import('@/presentation/subscriptions/editor/PlanEditorScreen')).PlanEditorScreen,
-);
+export default createLazyComponent('PlanEditorScreen');

@@ -4,7 +4,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../constants/metrics';
 import { useLayout } from '../../hooks/useLayout';
-import { deferred } from '../../shell/deferred';
+import { createLazyComponent } from '../../shell/createLazyComponent';
 import { themedStyles } from '../../theme/theme';
 import { FadeIn } from '../FadeIn';
 import { IconButton } from '../IconButton';
@@ -13,7 +13,7 @@ import { Text } from '../Text';
 import { ToastHost } from '../toast/ToastHost';
 import { DialogFrame } from './DialogFrame';
 
-const BottomFrame = deferred(async () => (await import('./BottomFrame')).BottomFrame);
+const BottomFrame = createLazyComponent('BottomFrame');
 
 interface Props {
   title: string;
@@ -103,7 +103,7 @@ export function Sheet({
       >
         <View style={styles.body}>{children}</View>
       </Frame>
-      <ToastHost />
+      <ToastHost edge="top" />
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEIGHT, RADIUS, SPACE, WIDTH } from '../../constants/metrics';
 import { useSelected } from '../../hooks/useWatchable';
@@ -9,9 +9,8 @@ import { FadeIn } from '../FadeIn';
 import { Text } from '../Text';
 import { hideToast, toasts, type Toast } from './toast';
 
-const SHOWN_MS = { plain: 4000, withAction: 8000 };
-/** Above the tab bar, and above the buttons that screens pin over it. */
-const CLEARANCE = 136;
+/** `bottom` clears the tab bar and the buttons that screens pin above it. */
+const EDGE_OFFSET = { top: SPACE.lg, bottom: 136 };
 
 const useStyles = themedStyles((colours) => ({
   host: {
@@ -41,12 +40,6 @@ const useStyles = themedStyles((colours) => ({
 
 function ToastBar({ toast: { message, action } }: { toast: Toast }): ReactNode {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(hideToast, action ? SHOWN_MS.withAction : SHOWN_MS.plain);
-    return () => clearTimeout(timer);
-  }, [message, action]);
-
   return (
     <FadeIn rise={SPACE.md} style={styles.toast}>
       <View style={styles.message}>
@@ -67,9 +60,9 @@ function ToastBar({ toast: { message, action } }: { toast: Toast }): ReactNode {
 }
 
 /** A sheet is a window of its own and has a host of its own. The latest host shows the toast. */
-export function ToastHost(): ReactNode {
+export function ToastHost({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const id = useId();
   const toast = useSelected(toasts, ({ shown, hosts }) =>
     hosts.at(-1) === id ? shown : undefined,
@@ -80,7 +73,7 @@ export function ToastHost(): ReactNode {
   }, [id]);
 
   return (
-    <View role="status" style={[styles.host, { bottom: bottom + CLEARANCE }]}>
+    <View role="status" style={[styles.host, { [edge]: insets[edge] + EDGE_OFFSET[edge] }]}>
       {toast && <ToastBar key={toast.id} toast={toast} />}
     </View>
   );

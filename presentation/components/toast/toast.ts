@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 export interface Toast {
@@ -6,13 +7,19 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
+const TIMEOUT_MS = { plain: 4000, withAction: 8000 };
+
 export const toasts = createStore<{ shown?: Toast; hosts: string[] }>(() => ({ hosts: [] }));
 let lastId = 0;
+let hideTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** Replaces the toast on show, if any. */
+/** Replaces the current toast, if any. */
 export function showToast(message: string, action?: Toast['action']): void {
   lastId += 1;
   toasts.setState({ shown: { id: lastId, message, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(hideToast, action ? TIMEOUT_MS.withAction : TIMEOUT_MS.plain);
 }
 
 export function showUndo(message: string, undo: () => void): void {

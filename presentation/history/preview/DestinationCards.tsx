@@ -6,7 +6,7 @@ import { Segmented, type Segment } from '../../components/Segmented';
 import { Column, Row } from '../../components/Stacks';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/metrics';
-import { SettingsGroup } from '../../settings/SettingsGroup';
+import { MenuGroup } from '../../components/MenuGroup';
 import { Footnote } from '../Footnote';
 
 const SEGMENTS: Segment<Destination>[] = [
@@ -26,7 +26,7 @@ export function DestinationCards({ files, onChange }: Props): ReactNode {
   const hasRatings = ambiguousFiles.some(({ rows }) => rows.some((row) => row.fields.userRating));
   return (
     <Column gap="sm">
-      <SettingsGroup title="Read as">
+      <MenuGroup title="Read as">
         {ambiguousFiles.map((file, index) => (
           <Column key={index} gap="sm" style={{ paddingVertical: SPACE.lg }}>
             <Row gap="sm">
@@ -47,7 +47,7 @@ export function DestinationCards({ files, onChange }: Props): ReactNode {
             />
           </Column>
         ))}
-      </SettingsGroup>
+      </MenuGroup>
       <Footnote>
         Only a file’s name told us this, so change it if we’re wrong.
         {hasRatings && ' Titles that you rated are Watched either way.'}

@@ -10,7 +10,7 @@ import type { ImportPlan } from '@/domain/history/planImport';
 import type { ImportSummary } from '@/domain/history/summarizeImport';
 import { countOf } from '@/domain/policies/wording';
 import { Icon } from '../../components/Icon';
-import { SettingsGroup } from '../../settings/SettingsGroup';
+import { MenuGroup } from '../../components/MenuGroup';
 import { DetailRow } from '../DetailRow';
 
 interface Props {
@@ -66,7 +66,7 @@ export function ImportNotes({ plan, summary }: Props): ReactNode {
   if (notes.length === 0) return null;
 
   return (
-    <SettingsGroup title="Good to know">
+    <MenuGroup title="Good to know">
       {notes.map(({ icon, label, detail }) => (
         <DetailRow
           key={label}
@@ -75,6 +75,6 @@ export function ImportNotes({ plan, summary }: Props): ReactNode {
           leading={<Icon glyph={icon} size={22} tone="muted" />}
         />
       ))}
-    </SettingsGroup>
+    </MenuGroup>
   );
 }

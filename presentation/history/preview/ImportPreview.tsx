@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { hasChanges } from '@/domain/history/planImport';
 import { countOf } from '@/domain/policies/wording';
 import { Button } from '../../components/Button';
+import { LeaveGuard } from '../../components/sheet/LeaveGuard';
 import { Text } from '../../components/Text';
 import { useViewer } from '../../di/ViewerContext';
 import { useOnline } from '../../hooks/useOnline';
@@ -11,7 +12,6 @@ import type { MatchedHistory } from '../useHistoryLoader';
 import { useImportDraft, type ImportDraft } from '../useImportDraft';
 import { DestinationCards } from './DestinationCards';
 import { ImportNotes } from './ImportNotes';
-import { LeaveGuard } from './LeaveGuard';
 import { ListSelection } from './ListSelection';
 import { PreviewHeader } from './PreviewHeader';
 import { RowCounts } from './RowCounts';
@@ -56,7 +56,13 @@ export function ImportPreview({ history, onConfirm, onRestart }: Props): ReactNo
       <ListSelection listPlans={plan.lists} onToggle={draft.toggleList} />
       {canImport && <ImportNotes plan={plan} summary={summary} />}
       {canImport && restartButton}
-      <LeaveGuard isEnabled={canImport && draft.selections.size > 0} />
+      <LeaveGuard
+        isEnabled={canImport && draft.selections.size > 0}
+        title="Leave without importing?"
+        message="The titles that you chose will be forgotten."
+        yesLabel="Leave"
+        noLabel="Stay"
+      />
     </StepLayout>
   );
 }

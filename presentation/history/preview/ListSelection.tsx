@@ -13,7 +13,7 @@ import { Tick } from '../../components/Tick';
 import { SPACE } from '../../constants/metrics';
 import { openPaywall } from '../../premium/openPaywall';
 import { useIsPremium } from '../../premium/useIsPremium';
-import { SettingsGroup } from '../../settings/SettingsGroup';
+import { MenuGroup } from '../../components/MenuGroup';
 
 function describeListPlan({ outcome, addedRows, omittedRows }: ListPlan): string {
   const total = countOf(addedRows.length + omittedRows.length, 'title');
@@ -56,11 +56,11 @@ export function ListSelection({ listPlans, onToggle }: Props): ReactNode {
   );
   return (
     <Column gap="sm">
-      <SettingsGroup title="Lists">
+      <MenuGroup title="Lists">
         {listPlans.map((plan) => (
           <ListRow key={plan.key} plan={plan} onToggle={onToggle} />
         ))}
-      </SettingsGroup>
+      </MenuGroup>
       {limitedPlan && !isPremium && (
         <Card look="suggestion" style={{ alignItems: 'flex-start', paddingBottom: SPACE.xs }}>
           <Text variant="caption">

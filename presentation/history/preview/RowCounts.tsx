@@ -7,7 +7,7 @@ import { countRows } from '@/domain/history/read/readHistory';
 import { countOf } from '@/domain/policies/wording';
 import { MenuRow } from '../../components/MenuRow';
 import { Column } from '../../components/Stacks';
-import { SettingsGroup } from '../../settings/SettingsGroup';
+import { MenuGroup } from '../../components/MenuGroup';
 import { Footnote } from '../Footnote';
 import { ChooseTitlesSheet } from '../sheets/ChooseTitlesSheet';
 import { MatchedSheet, NotFoundSheet, SkippedSheet } from '../sheets/RowSheets';
@@ -46,7 +46,7 @@ export function RowCounts({ draft, ignoredFileNames }: Props): ReactNode {
   if (categories.length === 0) return null;
   return (
     <Column gap="sm">
-      <SettingsGroup title={`${countOf(countRows(files), 'row')} read`}>
+      <MenuGroup title={`${countOf(countRows(files), 'row')} read`}>
         {categories.map(({ name, ...labels }) => (
           <MenuRow
             key={name}
@@ -57,7 +57,7 @@ export function RowCounts({ draft, ignoredFileNames }: Props): ReactNode {
             onPress={() => setOpenCategory(name)}
           />
         ))}
-      </SettingsGroup>
+      </MenuGroup>
       {ignoredFileNames.length > 0 && <Footnote>{describeIgnoredFiles(ignoredFileNames)}</Footnote>}
       {openCategory === 'matched' && <MatchedSheet rows={rows} onClose={closeSheet} />}
       {openCategory === 'notFound' && <NotFoundSheet rows={rows} onClose={closeSheet} />}

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Gutters, Screen, ScrollBody } from '../../components/Screen';
-import { QuestionSheet } from '../../components/sheet/QuestionSheet';
+import { LeaveGuard } from '../../components/sheet/LeaveGuard';
 import { SPACE, WIDTH } from '../../constants/metrics';
 import { useViewer } from '../../di/ViewerContext';
 import { TornTicket } from '../../drawings/TornTicket';
@@ -26,7 +26,7 @@ function Editor({
   existing?: Subscription;
   serviceId?: string;
 }): ReactNode {
-  const { control, save, remove, question, leaving } = usePlanEditor(existing, serviceId);
+  const { control, save, remove, question, hasUnsavedChanges } = usePlanEditor(existing, serviceId);
   const title = existing ? 'Edit subscription' : 'New subscription';
   return (
     <Screen title={title}>
@@ -48,17 +48,13 @@ function Editor({
         <Button label="Save" onPress={save} />
       </Gutters>
       {question}
-      {leaving && (
-        <QuestionSheet
-          destructive
-          title="Discard your changes?"
-          message="This subscription has changes that are not saved."
-          yesLabel="Discard"
-          noLabel="Keep editing"
-          onYes={leaving.discard}
-          onNo={leaving.stay}
-        />
-      )}
+      <LeaveGuard
+        isEnabled={hasUnsavedChanges}
+        title="Discard your changes?"
+        message="This subscription has changes that are not saved."
+        yesLabel="Discard"
+        noLabel="Keep editing"
+      />
     </Screen>
   );
 }

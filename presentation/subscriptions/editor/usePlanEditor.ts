@@ -1,6 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
 import type { Subscription } from '@/domain/entities/subscription';
@@ -21,8 +19,7 @@ interface PlanEditor {
   save: () => void;
   remove: (plan: Subscription) => void;
   question: ReactNode;
-  /** Set while the viewer is asked whether to throw their changes away. */
-  leaving: { discard: () => void; stay: () => void } | undefined;
+  hasUnsavedChanges: boolean;
 }
 
 export function usePlanEditor(
@@ -30,11 +27,9 @@ export function usePlanEditor(
   suggestedServiceId = '',
 ): PlanEditor {
   const { device } = usePorts();
-  const navigation = useNavigation();
   const { country, today, ownedServiceIds } = useWatchContext().context;
   const [id] = useState(() => existing?.id ?? device.newId());
   const [finished, setFinished] = useState(false);
-  const [leaving, setLeaving] = useState<PlanEditor['leaving']>();
   const changes = usePlanChanges(() => setFinished(true));
   const { control, handleSubmit } = useForm<PlanForm>({
     resolver: zodResolver(planFormSchema),
@@ -52,13 +47,8 @@ export function usePlanEditor(
         },
   });
 
-  usePreventRemove(useFormState({ control }).isDirty && !finished, ({ data }) =>
-    setLeaving({
-      discard: () => navigation.dispatch(data.action),
-      stay: () => setLeaving(undefined),
-    }),
-  );
-  // In an effect, so that the guard above is down before the screen closes.
+  const { isDirty } = useFormState({ control });
+  // In an effect, so that LeaveGuard is disabled before the screen closes.
   useEffect(() => {
     if (finished) goBack('/subscriptions');
   }, [finished]);
@@ -66,7 +56,7 @@ export function usePlanEditor(
   return {
     ...changes,
     control,
-    leaving,
+    hasUnsavedChanges: isDirty && !finished,
     save: () => void handleSubmit((form) => changes.save(planOf(id, form, today)))(),
   };
 }

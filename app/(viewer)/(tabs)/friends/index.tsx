@@ -1,5 +1,3 @@
-import { deferred } from '@/presentation/shell/deferred';
+import { createLazyComponent } from '@/presentation/shell/createLazyComponent';
 
-export default deferred(
-  async () => (await import('@/presentation/friends/FriendsScreen')).FriendsScreen,
-);
+export default createLazyComponent('FriendsScreen');

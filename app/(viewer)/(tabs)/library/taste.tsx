@@ -1,3 +1,3 @@
-import { deferred } from '@/presentation/shell/deferred';
+import { createLazyComponent } from '@/presentation/shell/createLazyComponent';
 
-export default deferred(async () => (await import('@/presentation/taste/TasteScreen')).TasteScreen);
+export default createLazyComponent('TasteScreen');

@@ -1,6 +1,3 @@
-import { deferred } from '@/presentation/shell/deferred';
+import { createLazyComponent } from '@/presentation/shell/createLazyComponent';
 
-export default deferred(
-  async () =>
-    (await import('@/presentation/friends/profile/FriendProfileScreen')).FriendProfileScreen,
-);
+export default createLazyComponent('FriendProfileScreen');

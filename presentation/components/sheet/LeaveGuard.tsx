@@ -1,19 +1,25 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
-import { QuestionSheet } from '../../components/sheet/QuestionSheet';
+import { QuestionSheet } from './QuestionSheet';
 
-export function LeaveGuard({ isEnabled }: { isEnabled: boolean }): ReactNode {
+interface Props {
+  isEnabled: boolean;
+  title: string;
+  message: string;
+  yesLabel: string;
+  noLabel: string;
+}
+
+/** While `isEnabled`, asks for confirmation before any navigation that closes the screen. */
+export function LeaveGuard({ isEnabled, ...texts }: Props): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
   return (
     <QuestionSheet
-      title="Leave without importing?"
-      message="The titles that you chose will be forgotten."
-      yesLabel="Leave"
-      noLabel="Stay"
+      {...texts}
       destructive
       onYes={() => navigation.dispatch(blockedAction)}
       onNo={() => setBlockedAction(undefined)}

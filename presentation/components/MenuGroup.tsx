@@ -1,17 +1,11 @@
 import { Children, type ReactNode } from 'react';
-import { Card } from '../components/Card';
-import { Divider } from '../components/Divider';
-import { Column } from '../components/Stacks';
-import { Text } from '../components/Text';
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { Column } from './Stacks';
+import { Text } from './Text';
 import { SPACE } from '../constants/metrics';
 
-export function SettingsGroup({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
+export function MenuGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <Column gap="sm">
       <Text variant="overline" tone="faint" level={2} style={{ paddingLeft: SPACE.lg }}>

@@ -1,0 +1,36 @@
+// Everything that Discover and Title Detail can paint without. It is one chunk because Expo moves
+// any module that two lazy chunks share, such as Reanimated, into the initial download.
+export { BrowseScreen } from '../browse/BrowseScreen';
+export { BottomFrame } from '../components/sheet/BottomFrame';
+export { FilterSheet } from '../filters/sheet/FilterSheet';
+export { FriendsScreen } from '../friends/FriendsScreen';
+export { CompareScreen } from '../friends/compare/CompareScreen';
+export { TogetherScreen } from '../friends/compare/TogetherScreen';
+export { FriendPicker } from '../friends/picker/FriendPicker';
+export { FriendListScreen } from '../friends/profile/FriendListScreen';
+export { FriendProfileScreen } from '../friends/profile/FriendProfileScreen';
+export { BlockedScreen } from '../friends/safety/BlockedScreen';
+export { ExportScreen } from '../history/ExportScreen';
+export { ImportScreen } from '../history/ImportScreen';
+export { LegalScreen } from '../legal/LegalScreen';
+export { LibraryScreen } from '../library/LibraryScreen';
+export { AddToListSheet } from '../lists/AddToListSheet';
+export { ListScreen } from '../lists/ListScreen';
+export { PickScreen } from '../pick/PickScreen';
+export { PaywallScreen } from '../premium/PaywallScreen';
+export { DiarySheet } from '../ratings/DiarySheet';
+export { RateScreen } from '../ratings/RateScreen';
+export { SearchScreen } from '../search/SearchScreen';
+export { MyServicesScreen } from '../services/MyServicesScreen';
+export { ServiceScreen } from '../services/ServiceScreen';
+export { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
+export { GenresScreen } from '../settings/GenresScreen';
+export { HiddenTitlesScreen } from '../settings/HiddenTitlesScreen';
+export { SettingsScreen } from '../settings/SettingsScreen';
+export { SubscriptionsScreen } from '../subscriptions/SubscriptionsScreen';
+export { PlanEditorScreen } from '../subscriptions/editor/PlanEditorScreen';
+export { RefusedChangesSheet } from '../sync/RefusedChangesSheet';
+export { TasteScreen } from '../taste/TasteScreen';
+export { CountryCheck } from '../watch/CountryCheck';
+export { StreamsAbroad } from '../watch/StreamsAbroad';
+export { OnboardingScreen } from '../welcome/OnboardingScreen';
