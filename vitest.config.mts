@@ -12,6 +12,8 @@ export default defineConfig({
   resolve: { alias: { '@/': fileURLToPath(new URL('./', import.meta.url)) } },
   test: {
     exclude: ['**/node_modules/**', '**/dist/**', 'dev/.state/**'],
+    // Importing the Firebase SDKs again for every file would take longer than the tests.
+    isolate: false,
     projects: [
       {
         extends: true,

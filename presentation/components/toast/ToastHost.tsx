@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEIGHT, RADIUS, SPACE, WIDTH } from '../../constants/metrics';
 import { useSelected } from '../../hooks/useWatchable';
@@ -40,6 +40,7 @@ const useStyles = themedStyles((colours) => ({
 
 function ToastBar({ toast: { message, action } }: { toast: Toast }): ReactNode {
   const styles = useStyles();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <FadeIn rise={SPACE.md} style={styles.toast}>
       <View style={styles.message}>

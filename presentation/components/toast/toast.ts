@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 export interface Toast {
@@ -17,7 +16,6 @@ let hideTimer: ReturnType<typeof setTimeout> | undefined;
 export function showToast(message: string, action?: Toast['action']): void {
   lastId += 1;
   toasts.setState({ shown: { id: lastId, message, action } });
-  AccessibilityInfo.announceForAccessibility(message);
   clearTimeout(hideTimer);
   hideTimer = setTimeout(hideToast, action ? TIMEOUT_MS.withAction : TIMEOUT_MS.plain);
 }

@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 const SMALLEST_TARGET = 44;
+const AXE_SCRIPT_PATH = require.resolve('axe-core/axe.min.js');
 
 /** Contrast cannot be judged in the middle of a fade. */
 async function waitUntilStill(page: Page) {
@@ -31,19 +31,22 @@ function smallTargets(page: Page) {
   );
 }
 
-/** Checks what is on screen with axe in both themes, and that every target suits a thumb. */
-export async function expectAccessible(page: Page) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
-    await waitUntilStill(page);
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    const found = violations.flatMap(({ id, nodes }) =>
-      nodes.map(
-        (node) => `${colorScheme} ${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`,
-      ),
+async function findViolations(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+  await waitUntilStill(page);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
     );
-    expect(found).toEqual([]);
-  }
+  });
+}
+
+/** Checks what is on screen with axe in both themes, and checks the size of every touch target. */
+export async function expectAccessible(page: Page) {
+  if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ path: AXE_SCRIPT_PATH });
+  expect(await findViolations(page, 'light'), 'light theme').toEqual([]);
+  expect(await findViolations(page, 'dark'), 'dark theme').toEqual([]);
   expect(await smallTargets(page)).toEqual([]);
 }

@@ -6,8 +6,8 @@ import { requestDeletion } from '@/functions/src/deletion/requestDeletion';
 import { findDeclaredCollectionIds, findPathsContaining, readAllDocuments } from './scanDatabase';
 import { seedFullAccount, TITLE_ID } from './seedFullAccount';
 
-/** Holds a document only while an import runs. */
-const TRANSIENT_COLLECTION_IDS = ['leases'];
+/** The import's lock, whose documents exist only while an import runs. */
+const TRANSIENT_COLLECTION_IDS = ['fences', 'leases'];
 
 const purgeAfterDays = (server, dayCount) =>
   purgeAccounts({ ...server, now: () => Date.now() + dayCount * DAY_MS });

@@ -56,8 +56,14 @@ async function seedRelationships(server, viewer, friend) {
   await callAs(viewer, 'block', { username: blockedFriend.username });
 
   for (const action of ['request', 'block', 'report']) {
-    await callAs(viewer, action, { username: (await seedPerson({}, server)).username });
-    await callAs(await seedPerson({}, server), action, { username: viewer.username });
+    await callAs(viewer, action, {
+      username: (await seedPerson({}, server)).username,
+      reason: 'spam',
+    });
+    await callAs(await seedPerson({}, server), action, {
+      username: viewer.username,
+      reason: 'spam',
+    });
   }
 }
 
