@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 import { catalogueEndpoint } from '@/functions/src/catalogue/catalogueEndpoint';
-import { countReads } from '../support/countReads';
+import { countReads } from '@/dev/countReads';
 import { imdbId, isolatedCatalogue } from '../support/isolatedCatalogue';
 
 const context = { country: 'US', ownedServiceIds: [], today: '2026-01-01' };

@@ -4,7 +4,7 @@ import { catalogueEndpoint } from '@/functions/src/catalogue/catalogueEndpoint';
 import type { Endpoint } from '@/functions/src/shared/serve';
 import type { Server } from '@/functions/src/shared/server';
 import { titlesEndpoint } from '@/functions/src/titles/titlesEndpoint';
-import { countReads } from '../support/countReads';
+import { countReads } from '@/dev/countReads';
 import { csv, imdbId, importFile, isolatedCatalogue } from '../support/isolatedCatalogue';
 
 const imdbIds = range(3_000).map(imdbId);

@@ -9,7 +9,7 @@ import { writeAll } from '@/functions/src/shared/writeAll';
 import { titleHandlers } from '@/functions/src/titles/titlesEndpoint';
 import { uncountLibrary } from '@/functions/src/trends/ledger';
 import { updateTrends } from '@/functions/src/trends/updateTrends';
-import { countReads } from '../support/countReads';
+import { countReads } from '@/dev/countReads';
 import {
   csv,
   imdbId,

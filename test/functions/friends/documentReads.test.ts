@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { seedFriends } from '@/dev/seedFriends';
-import { countReads } from '../../support/countReads';
+import { countReads } from '@/dev/countReads';
 import { byUid, HEAT, named, newWorld } from './world';
 
 let fixture, viewer, friends, stranger;
