@@ -1,3 +1,4 @@
+import { seedEntries } from '@/dev/seedRecords';
 import { expectAccessible } from './support/accessibility';
 import { expect, openAsNewViewer, storedAt, test } from './support/app';
 import { idOf, titleRows } from './support/titleRows';
@@ -102,4 +103,13 @@ test('offline, Search shows its notice, and recovers by itself', async ({ page, 
 
   await context.setOffline(false);
   await expect(titleRows(page)).toHaveText([/^Memento/]);
+});
+
+test('the status button of a watched result opens the title and keeps its entry', async ({
+  page,
+}) => {
+  const { uid } = await openAsNewViewer(page, '/search?q=heat');
+  await seedEntries(uid, [{ imdbId: idOf('Heat'), status: 'watched', addedAt: 1 }]);
+  await page.getByRole('button', { name: 'Heat is in Watched' }).click();
+  await expect(page.getByRole('radio', { name: 'Watched' })).toBeChecked();
 });
