@@ -183,6 +183,13 @@ test.describe('when two devices each made a third list', () => {
     });
   });
 
+  test('signing out warns about the refused edits', async ({ page }) => {
+    await getButton(page, 'Decide later').click();
+    await getButton(page, 'Settings').click();
+    await getButton(page, 'Sign out').click();
+    await expect(page.getByText('would lose 2 changes')).toBeVisible();
+  });
+
   test('Premium saves the refused list with its titles', async ({ page }) => {
     await getButton(page, 'Keep with Premium').click();
     await expect(page.getByRole('button', { name: /^Restore/ })).toBeVisible();
