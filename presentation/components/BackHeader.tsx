@@ -3,7 +3,7 @@ import back from 'ionicons/dist/svg/chevron-back.svg';
 import close from 'ionicons/dist/svg/close.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HEIGHT, SPACE } from '../constants/metrics';
+import { HEIGHT, LARGE_FONT_SCALE, SPACE } from '../constants/metrics';
 import { goBack } from '../hooks/goBack';
 import { IconButton } from './IconButton';
 import { Gutters } from './Screen';
@@ -37,7 +37,13 @@ export function BackHeader({ title, fallback, closes, maxWidth, children }: Prop
       />
       <Column fill>
         {title ? (
-          <Text variant="button" level={1} centred numberOfLines={1}>
+          <Text
+            variant="button"
+            level={1}
+            centred
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}

@@ -6,7 +6,8 @@ import type { CalendarDay } from '@/domain/entities/primitives';
 import { formatDayAndYear, localDay } from '@/domain/policies/calendar';
 import { useToday } from '../hooks/useToday';
 import { SchemeContext, useColours } from '../theme/theme';
-import { useDateFieldStyles, type DateFieldProps } from './dateFieldParts';
+import type { DateFieldProps } from './dateFieldProps';
+import { useFieldStyles } from './useFieldStyles';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -18,7 +19,7 @@ const UNFOLDS = process.env.EXPO_OS === 'ios';
 const localNoon = (day: CalendarDay): Date => new Date(`${day}T12:00:00`);
 
 export function DateField({ value, onChange, max, ...field }: DateFieldProps): ReactNode {
-  const styles = useDateFieldStyles();
+  const styles = useFieldStyles();
   const scheme = use(SchemeContext);
   const { accentMark } = useColours();
   const today = useToday();
@@ -33,7 +34,7 @@ export function DateField({ value, onChange, max, ...field }: DateFieldProps): R
           Keyboard.dismiss();
           setOpen(!open);
         }}
-        style={[styles.frame, Boolean(field.error) && styles.wrong, open && styles.focused]}
+        style={[styles.frame, Boolean(field.error) && styles.invalid, open && styles.focused]}
       >
         <Text variant="field" tone={value ? 'text' : 'faint'}>
           {shown}

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { HEIGHT } from '../constants/metrics';
 import { TYPE } from '../constants/typography';
 import { useColours } from '../theme/theme';
-import { useDateFieldStyles, type DateFieldProps } from './dateFieldParts';
+import type { DateFieldProps } from './dateFieldProps';
+import { useFieldStyles } from './useFieldStyles';
 import { Field } from './Field';
 
 /** Without a bound, browsers take years of six digits. */
@@ -27,13 +28,13 @@ export function DateField({
   max = LAST_DAY,
   ...field
 }: DateFieldProps): ReactNode {
-  const styles = useDateFieldStyles();
+  const styles = useFieldStyles();
   const colours = useColours();
   const [focused, setFocused] = useState(false);
   const wrong = Boolean(field.error);
   return (
     <Field {...field}>
-      <View style={[styles.frame, wrong && styles.wrong, focused && styles.focused]}>
+      <View style={[styles.frame, wrong && styles.invalid, focused && styles.focused]}>
         <input
           type="date"
           aria-label={field.label}

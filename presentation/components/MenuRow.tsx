@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from '../constants/colours';
 import { HEIGHT, SPACE } from '../constants/metrics';
 import { Icon, type Glyph } from './Icon';
-import { Column } from './Stacks';
+import { Column, Row } from './Stacks';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -27,7 +27,8 @@ const styles = StyleSheet.create({
     minHeight: HEIGHT.button,
     paddingVertical: SPACE.sm,
   },
-  value: { maxWidth: '45%' },
+  firstLine: { columnGap: SPACE.md },
+  text: { flexShrink: 1 },
 });
 
 export function MenuRow({
@@ -46,20 +47,22 @@ export function MenuRow({
       {leading}
       {icon && <Icon glyph={icon} size={22} tone={tone ?? 'muted'} />}
       <Column fill>
-        <Text variant={detail ? 'button' : 'field'} tone={tone}>
-          {label}
-        </Text>
+        <Row spread wrap style={styles.firstLine}>
+          <Text variant={detail ? 'button' : 'field'} tone={tone} style={styles.text}>
+            {label}
+          </Text>
+          {value ? (
+            <Text tone="muted" style={styles.text}>
+              {value}
+            </Text>
+          ) : null}
+        </Row>
         {detail ? (
           <Text variant="caption" tone="muted">
             {detail}
           </Text>
         ) : null}
       </Column>
-      {value ? (
-        <Text tone="muted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {value !== undefined && <Icon glyph={chevron} size={16} tone="muted" />}
       {trailing}
     </Tappable>

@@ -29,6 +29,7 @@ const useStyles = themedStyles((colours) => ({
     flex: 1,
     minWidth: 0,
     minHeight: HEIGHT.control,
+    paddingRight: SPACE.sm,
     color: colours.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

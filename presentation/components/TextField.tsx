@@ -1,11 +1,12 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
-import { HEIGHT, RADIUS, SPACE } from '../constants/metrics';
+import { HEIGHT, SPACE } from '../constants/metrics';
 import { TYPE } from '../constants/typography';
 import { themedStyles, useColours } from '../theme/theme';
 import { Field, type FieldProps } from './Field';
 import { InputContext } from './sheet/InputContext';
 import { Row } from './Stacks';
+import { useFieldStyles } from './useFieldStyles';
 
 interface Props extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -14,15 +15,6 @@ interface Props extends FieldProps, TextInputProps {
 }
 
 const useStyles = themedStyles((colours) => ({
-  frame: {
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
-  },
-  focused: { borderColor: colours.accentMark, boxShadow: `0 0 0 1px ${colours.accentMark}` },
-  wrong: { borderColor: colours.danger },
   // The frame shows the focus, so the browser's own ring is not needed.
   input: {
     ...TYPE.field,
@@ -48,6 +40,7 @@ export function TextField({
   ...input
 }: Props): ReactNode {
   const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const colours = useColours();
   const { Input } = use(InputContext);
   const [focused, setFocused] = useState(false);
@@ -55,7 +48,11 @@ export function TextField({
     <Field label={label} error={error} hint={hint}>
       <Row
         gap="xs"
-        style={[styles.frame, Boolean(error) && styles.wrong, focused && styles.focused]}
+        style={[
+          fieldStyles.frame,
+          Boolean(error) && fieldStyles.invalid,
+          focused && fieldStyles.focused,
+        ]}
       >
         {leading}
         <Input

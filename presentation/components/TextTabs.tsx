@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { HEIGHT, SPACE } from '../constants/metrics';
+import { HEIGHT, LARGE_FONT_SCALE, SPACE } from '../constants/metrics';
 import { useLayout } from '../hooks/useLayout';
 import { themedStyles } from '../theme/theme';
 import { Badge } from './Badge';
@@ -26,8 +26,6 @@ interface Props<Value> {
 /** From this many tabs, the default gap overflows a phone, so they share its width instead. */
 const MIN_SPREAD_TAB_COUNT = 4;
 const MIN_FULL_SIZE_WIDTH = 375;
-/** Above this, whole tabs leave the screen with no sign that the row scrolls. */
-const MAX_FONT_SCALE = 1.3;
 
 const useStyles = themedStyles((colours) => ({
   list: { flexDirection: 'row', gap: SPACE.lg },
@@ -71,7 +69,7 @@ export function TextTabs<Value extends string>({
             <View style={styles.labels}>
               <Text
                 variant={variant}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={LARGE_FONT_SCALE}
                 tone={tab.value === value ? 'text' : 'faint'}
               >
                 {tab.label}
@@ -79,7 +77,7 @@ export function TextTabs<Value extends string>({
               {tab.count !== undefined && (
                 <Text
                   variant="smallBold"
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  maxFontSizeMultiplier={LARGE_FONT_SCALE}
                   tone={tab.value === value ? 'accentText' : 'faint'}
                   style={styles.count}
                 >

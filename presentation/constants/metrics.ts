@@ -15,3 +15,6 @@ export const MOTION = {
   reducedFadeMs: 120,
   sheetSpring: { damping: 28, stiffness: 280, mass: 1 },
 };
+
+/** Above this font scale, layouts switch to their large-text form and single-line bars stop growing. */
+export const LARGE_FONT_SCALE = 1.3;

@@ -10,7 +10,7 @@ import { Column, Row } from '../components/Stacks';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { COLOURS } from '../constants/colours';
-import { HEIGHT, RADIUS, SPACE } from '../constants/metrics';
+import { HEIGHT, LARGE_FONT_SCALE, RADIUS, SPACE } from '../constants/metrics';
 import { TYPE, type TypeVariant } from '../constants/typography';
 import { Backdrop } from '../covers/Backdrop';
 import { useCall } from '../hooks/useCall';
@@ -88,6 +88,7 @@ function Answer({ card, wide }: { card: TitleCard; wide: boolean }): ReactNode {
         variant={wide ? 'chip' : 'smallBold'}
         tone={included ? 'owned' : 'text'}
         numberOfLines={1}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
         style={styles.shrinks}
       >
         {wide ? spoken : brief}
@@ -137,6 +138,7 @@ export function Billboard({ card, caption, rank }: Props): ReactNode {
                 aria-hidden
                 variant={nameSize(card.name, room - factsWidth, wide)}
                 numberOfLines={2}
+                maxFontSizeMultiplier={LARGE_FONT_SCALE}
                 style={styles.shrinks}
               >
                 {card.name}

@@ -1,25 +1,27 @@
 import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BREAKPOINT, SPACE, WIDTH } from '../constants/metrics';
+import { BREAKPOINT, LARGE_FONT_SCALE, SPACE, WIDTH } from '../constants/metrics';
 
 interface Layout {
   /** Sheets rise from the bottom. Anywhere wider they are dialogs. */
   isNarrow: boolean;
   /** A side rail takes the place of the tab bar. */
   hasRail: boolean;
+  hasLargeText: boolean;
   gutter: number;
   /** What a signed-in screen has, beside the rail. */
   screenWidth: number;
 }
 
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isNarrow = width < BREAKPOINT.medium;
   const hasRail = width >= BREAKPOINT.wide;
   return {
     isNarrow,
     hasRail,
+    hasLargeText: fontScale > LARGE_FONT_SCALE,
     gutter: isNarrow ? SPACE.lg : SPACE.xxl,
     screenWidth: hasRail ? width - WIDTH.rail : width,
   };

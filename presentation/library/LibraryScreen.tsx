@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import chart from 'ionicons/dist/svg/stats-chart.svg';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { countByStatus } from '@/domain/policies/library/entryFilter';
 import { Chip } from '../components/Chip';
 import { Divider } from '../components/Divider';
@@ -9,6 +8,7 @@ import { IconButton } from '../components/IconButton';
 import { Gutters, Screen } from '../components/Screen';
 import { TextTabs } from '../components/TextTabs';
 import { useViewer } from '../di/ViewerContext';
+import { useLayout } from '../hooks/useLayout';
 import { useSelected } from '../hooks/useWatchable';
 import { useWatchableInFocus } from '../hooks/useWatchableInFocus';
 import { ListsIndex } from '../lists/ListsIndex';
@@ -19,11 +19,9 @@ import { STATUS_LOOKS } from './statusLooks';
 import { useDefaultTab } from './useDefaultTab';
 import { STATUS_TABS, useLibraryParams } from './useLibraryParams';
 
-/** Above this font scale, a labelled chip would truncate the screen's title. */
-const MAX_CHIP_FONT_SCALE = 1.3;
-
+/** With large text, a labelled chip would truncate the screen's title. */
 function TasteButton(): ReactNode {
-  const Control = useWindowDimensions().fontScale > MAX_CHIP_FONT_SCALE ? IconButton : Chip;
+  const Control = useLayout().hasLargeText ? IconButton : Chip;
   return <Control label="Your taste" icon={chart} onPress={() => router.push('/library/taste')} />;
 }
 

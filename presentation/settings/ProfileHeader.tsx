@@ -8,6 +8,7 @@ import { Text } from '../components/Text';
 import { SPACE } from '../constants/metrics';
 import { useViewer } from '../di/ViewerContext';
 import { Logo } from '../drawings/Logo';
+import { useLayout } from '../hooks/useLayout';
 import { useWatchable } from '../hooks/useWatchable';
 import { openPaywall } from '../premium/openPaywall';
 import { useIsPremium } from '../premium/useIsPremium';
@@ -15,6 +16,7 @@ import { useIsPremium } from '../premium/useIsPremium';
 export function ProfileHeader(): ReactNode {
   const { displayName, username, avatarUrl, premiumUntil } = useWatchable(useViewer().account);
   const isPremium = useIsPremium();
+  const { hasLargeText } = useLayout();
   return (
     <>
       <Row gap="md">
@@ -29,9 +31,9 @@ export function ProfileHeader(): ReactNode {
         </Column>
       </Row>
       <Card look="suggestion" style={{ paddingVertical: SPACE.md }}>
-        <Row gap="md">
+        <Row gap="md" wrap={hasLargeText}>
           <Logo size={36} />
-          <Column fill>
+          <Column fill style={hasLargeText && { minWidth: '70%' }}>
             <Text variant="heading">{isPremium ? 'You have Premium' : 'Premium'}</Text>
             <Text variant="caption" tone="muted">
               {isPremium && premiumUntil

@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { TitleCard } from '@/domain/entities/title';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
+import { LARGE_FONT_SCALE } from '../constants/metrics';
 import { Cover } from '../covers/Cover';
 import { coverShowsWholeName } from '../covers/formats';
 import { AvailabilityLine, useAvailability } from '../watch/AvailabilityLine';
@@ -21,8 +22,6 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 1 },
 });
 
-/** Cover lettering does not grow with the device's text size, so past this it gets a caption. */
-const LARGE_TEXT = 1.3;
 const NARROWEST_LETTERED_COVER = 80;
 /** On a narrower card, the year would be truncated beside a rank. */
 const MIN_WIDTH_FOR_RANK_AND_YEAR = 104;
@@ -30,7 +29,8 @@ const MIN_WIDTH_FOR_RANK_AND_YEAR = 104;
 export function needsCaption(card: TitleCard, width: number): boolean {
   return (
     width < NARROWEST_LETTERED_COVER ||
-    PixelRatio.getFontScale() > LARGE_TEXT ||
+    // Cover lettering ignores the font scale.
+    PixelRatio.getFontScale() > LARGE_FONT_SCALE ||
     !coverShowsWholeName(card)
   );
 }

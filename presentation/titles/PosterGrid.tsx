@@ -18,10 +18,11 @@ const WIDE_CELL = 142;
 const styles = StyleSheet.create({ row: { flexDirection: 'row', paddingBottom: SPACE.lg } });
 
 function useGrid(): { columns: number; gap: number; cardWidth: number } {
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   const { width } = useColumn(GRID_WIDTH);
   const gap = isNarrow ? 11 : SPACE.lg;
-  const columns = isNarrow ? 3 : Math.min(8, Math.round((width + gap) / WIDE_CELL));
+  const maxColumns = isNarrow ? 3 : Math.min(8, Math.round((width + gap) / WIDE_CELL));
+  const columns = hasLargeText ? maxColumns - 1 : maxColumns;
   return { columns, gap, cardWidth: (width + gap) / columns - gap };
 }
 
