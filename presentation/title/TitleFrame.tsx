@@ -11,6 +11,7 @@ import { Text } from '../components/Text';
 import { HEIGHT, SPACE } from '../constants/metrics';
 import { goBack } from '../hooks/goBack';
 import { SchemeContext, themedStyles } from '../theme/theme';
+import { HasScrolledContext } from './HasScrolledContext';
 import { TITLE_WIDTH, useTitleLayout } from './useTitleLayout';
 
 const useStyles = themedStyles((colours) => ({
@@ -72,18 +73,20 @@ interface Props {
 
 export function TitleFrame({ name, children }: Props): ReactNode {
   const { artHeight } = useTitleLayout();
-  const [scrolled, setScrolled] = useState(false);
+  const [isPastArtwork, setIsPastArtwork] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <Screen title={name ?? 'Title'} fullBleed>
-      <TopBar name={name} scrolled={scrolled} />
+      <TopBar name={name} scrolled={isPastArtwork} />
       <ScrollBody
         maxWidth={TITLE_WIDTH}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setScrolled(nativeEvent.contentOffset.y > artHeight - HEIGHT.topBar / 2)
-        }
+        onScroll={({ nativeEvent }) => {
+          setHasScrolled(true);
+          setIsPastArtwork(nativeEvent.contentOffset.y > artHeight - HEIGHT.topBar / 2);
+        }}
       >
-        {children}
+        <HasScrolledContext value={hasScrolled}>{children}</HasScrolledContext>
       </ScrollBody>
     </Screen>
   );

@@ -149,6 +149,7 @@ test('Undo after "Seen it" brings the pick back', async ({ page }) => {
 test('"More like this" on Title Detail opens a similar title', async ({ page }) => {
   await openAsNewViewer(page, '/title/tt0068646');
   const rail = page.getByRole('region', { name: 'More like this' });
+  await rail.scrollIntoViewIfNeeded();
   await rail.getByRole('link', { name: /The Godfather Part II,/ }).click();
   await expect(page).toHaveURL(/\/title\/tt0071562$/);
 });

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** True from the first time that Title Detail is scrolled. */
+export const HasScrolledContext = createContext(false);
