@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { historyCalls } from '@/domain/calls/historyCalls';
 import type { History } from '@/domain/history/historyFile';
@@ -7,7 +7,7 @@ import { readHistory } from '@/domain/history/read/readHistory';
 import type { PickedFile } from '@/domain/services/FileTransfer';
 import { showToast } from '../components/toast/toast';
 import { usePorts } from '../di/AppPorts';
-import { useCall } from '../hooks/useCall';
+import { callQuery } from '../hooks/useCall';
 import { useWatchContext } from '../watch/WatchContextProvider';
 
 /** The part of the progress bar that reading the files accounts for. */
@@ -30,9 +30,14 @@ interface HistoryLoader {
 export function useHistoryLoader(): HistoryLoader {
   const { backend, fileTransfer } = usePorts();
   const { country } = useWatchContext().context;
+  const queries = useQueryClient();
   const [progress, setProgress] = useState(0);
   // Makes the function load the catalogue and index its names while the viewer finds their file.
-  useCall(historyCalls.matchTitles, { country, titles: [{ name: '' }] });
+  const warmUpQuery = callQuery(backend, historyCalls.matchTitles, {
+    country,
+    titles: [{ name: '' }],
+  });
+  useQuery(warmUpQuery);
 
   const loading = useMutation({
     gcTime: 0,
@@ -42,6 +47,8 @@ export function useHistoryLoader(): HistoryLoader {
       const onProgress = (fraction: number): void =>
         setProgress(READING_FRACTION + fraction * (1 - READING_FRACTION));
       onProgress(0);
+      // A call that overlaps the warm-up can start a second cold instance.
+      await queries.prefetchQuery(warmUpQuery);
       const matches = await matchHistory(history.files, { backend, country, onProgress });
       return { ...history, matches };
     },
