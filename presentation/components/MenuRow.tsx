@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../constants/colours';
 import { HEIGHT, SPACE } from '../constants/metrics';
+import { useLayout } from '../hooks/useLayout';
 import { Icon, type Glyph } from './Icon';
-import { Column, Row } from './Stacks';
+import { Column } from './Stacks';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -27,8 +28,7 @@ const styles = StyleSheet.create({
     minHeight: HEIGHT.button,
     paddingVertical: SPACE.sm,
   },
-  firstLine: { columnGap: SPACE.md },
-  text: { flexShrink: 1 },
+  value: { maxWidth: '45%' },
 });
 
 export function MenuRow({
@@ -42,27 +42,27 @@ export function MenuRow({
   style,
   ...rest
 }: MenuRowProps): ReactNode {
+  const { hasLargeText } = useLayout();
   return (
     <Tappable {...rest} style={[styles.row, style]}>
       {leading}
       {icon && <Icon glyph={icon} size={22} tone={tone ?? 'muted'} />}
       <Column fill>
-        <Row spread wrap style={styles.firstLine}>
-          <Text variant={detail ? 'button' : 'field'} tone={tone} style={styles.text}>
-            {label}
-          </Text>
-          {value ? (
-            <Text tone="muted" style={styles.text}>
-              {value}
-            </Text>
-          ) : null}
-        </Row>
+        <Text variant={detail ? 'button' : 'field'} tone={tone}>
+          {label}
+        </Text>
         {detail ? (
           <Text variant="caption" tone="muted">
             {detail}
           </Text>
         ) : null}
+        {value && hasLargeText ? <Text tone="muted">{value}</Text> : null}
       </Column>
+      {value && !hasLargeText ? (
+        <Text tone="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       {value !== undefined && <Icon glyph={chevron} size={16} tone="muted" />}
       {trailing}
     </Tappable>
