@@ -54,13 +54,17 @@ function convertRouteFileToPattern(file: string) {
   return new RegExp(`^${path.replace('+', '\\+').replace(/\[\w+\]/g, '[^/]+')}(\\?|$)`);
 }
 
+const laidOutViews = new WeakSet();
+
 /** Jest computes no layout, and some components render only after their first layout event. */
 function fireLayoutEvents() {
   const layout = { x: 0, y: 0, width: 390, height: 600 };
-  for (const view of screen.UNSAFE_root.findAll(
-    ({ type, props }) => typeof type === 'string' && props.onLayout,
-  )) {
-    fireEvent(view, 'layout', { nativeEvent: { layout }, persist: noop, stopPropagation: noop });
+  const views = screen.UNSAFE_root.findAll(
+    (view) => typeof view.type === 'string' && view.props.onLayout && !laidOutViews.has(view),
+  );
+  for (const view of views) {
+    laidOutViews.add(view);
+    view.props.onLayout({ nativeEvent: { layout }, persist: noop });
   }
 }
 

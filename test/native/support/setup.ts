@@ -19,6 +19,9 @@ jest.mock(
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
+// Its Android build requires native dialog modules as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 jest.mock('expo-network', () => ({
   ...jest.requireActual('expo-network'),
   getNetworkStateAsync: async () => ({ isConnected: true }),
