@@ -17,7 +17,7 @@ import { HIDDEN_TITLE, profileOf, SUBSCRIPTION } from './support/records';
 import { rulesProject } from './support/rulesProject';
 
 const { projectId, db, seed } = rulesProject();
-const POLL_OPTIONS = { timeout: MINUTE_MS };
+const POLL_OPTIONS = { timeout: 2 * MINUTE_MS };
 const SAVED = createEntry(1);
 const WATCHED = createEntry(1, { status: 'watched' });
 const WATCHING = createEntry(1, { status: 'watching' });

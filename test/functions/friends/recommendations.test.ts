@@ -4,7 +4,7 @@ import { seedFriends } from '@/dev/seedFriends';
 import { DAY_MS } from '@/domain/policies/calendar';
 import { byUid, named, newWorld, outcomeOf } from './world';
 
-test('30 recommendations sent at once deliver exactly 20', { timeout: 180_000 }, async () => {
+test('30 recommendations sent at once deliver exactly 20', async () => {
   const { twoFriends, recommend, rows } = await newWorld();
   const [ann, bob] = await twoFriends();
   const outcomes = await Promise.all(range(30).map(() => outcomeOf(recommend(ann, [bob]))));
