@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { type PlanForm } from '@/domain/policies/subscriptions/planForm';
+import type { PlanForm } from '@/domain/policies/subscriptions/planForm';
 import { REMINDER_LEAD_DAYS } from '@/domain/policies/subscriptions/reminders';
 import { DateField } from '../../components/DateField';
 import { Field } from '../../components/Field';
