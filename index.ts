@@ -3,7 +3,7 @@ import { startCrashReports } from '@/data/crashes/startCrashReports';
 import { connectFirebase } from '@/data/datasources/firebase';
 import { assemblePorts } from '@/data/di/assemblePorts';
 import { readSettings } from '@/data/di/readSettings';
-import { promptForGoogleToken } from '@/data/services/googlePrompt';
+import { createGooglePrompt } from '@/data/services/googlePrompt';
 import { startApp } from '@/presentation/shell/startApp';
 import { startUnconfigured } from '@/presentation/shell/startUnconfigured';
 
@@ -19,7 +19,7 @@ if (settings) {
   // No vendor is chosen for billing, push or ads. docs/release.md shows how to hand one in here.
   startApp({
     ...assemblePorts(firebase),
-    promptForGoogleToken: () => promptForGoogleToken(settings.googleClientId),
+    promptForGoogleToken: createGooglePrompt(settings.googleClientId),
     reportCrash,
   });
 } else {

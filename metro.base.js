@@ -6,7 +6,7 @@ module.exports = function metroConfig(projectRoot) {
   config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
   config.resolver.sourceExts.push('svg');
-  // A module is evaluated on first use instead of at start-up.
+  // A module is evaluated on first use, so start-up work must be called, not left at a module's top level.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });

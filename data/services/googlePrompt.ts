@@ -3,7 +3,7 @@ import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
 
 /** Resolves to Google's ID token, or to nothing when the viewer closes the prompt. */
-export async function promptForGoogleToken(clientId: string): Promise<string | undefined> {
+async function promptForGoogleToken(clientId: string): Promise<string | undefined> {
   const redirectUri = `${applicationId}:/oauthredirect`;
   const request = new AuthRequest({
     clientId,
@@ -26,4 +26,8 @@ export async function promptForGoogleToken(clientId: string): Promise<string | u
     discovery,
   );
   return idToken;
+}
+
+export function createGooglePrompt(clientId: string): () => Promise<string | undefined> {
+  return () => promptForGoogleToken(clientId);
 }

@@ -3,10 +3,7 @@ import { discovery } from 'expo-auth-session/providers/google';
 import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
-// Google's pop-up comes back to this app, which hands its answer to the window that opened it.
-maybeCompleteAuthSession();
-
-export async function promptForGoogleToken(clientId: string): Promise<string | undefined> {
+async function promptForGoogleToken(clientId: string): Promise<string | undefined> {
   const result = await new AuthRequest({
     clientId,
     redirectUri: makeRedirectUri(),
@@ -17,4 +14,10 @@ export async function promptForGoogleToken(clientId: string): Promise<string | u
   }).promptAsync(discovery);
   if (result.type === 'error') throw result.error;
   return result.type === 'success' ? result.params.id_token : undefined;
+}
+
+/** Call at start-up: Google redirects its popup to this app, which must pass the result to its opener. */
+export function createGooglePrompt(clientId: string): () => Promise<string | undefined> {
+  maybeCompleteAuthSession();
+  return () => promptForGoogleToken(clientId);
 }
