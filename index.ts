@@ -1,3 +1,5 @@
+// Installs Expo's runtime, which import() and Firebase need, before any other module is evaluated.
+import 'expo';
 import Constants from 'expo-constants';
 import { startCrashReports } from '@/data/crashes/startCrashReports';
 import { connectFirebase } from '@/data/datasources/firebase';

@@ -1,3 +1,5 @@
+// Installs Expo's runtime, which import() and Firebase need, before any other module is evaluated.
+import 'expo';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { connectFirebase } from '@/data/datasources/firebase';

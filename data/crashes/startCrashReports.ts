@@ -1,8 +1,15 @@
-/** Starts Sentry in the background, and returns the way to report an error that the app caught. */
-export function startCrashReports(dsn: string): (error: Error) => void {
-  const started = import('./startSentry').then(({ startSentry }) => startSentry(dsn));
-  // A reporter that fails has nobody to report to, and must not take the app with it.
-  const ignore = (): void => undefined;
-  started.catch(ignore);
-  return (error) => void started.then((report) => report(error)).catch(ignore);
+import { noop } from 'es-toolkit/function';
+
+type ReportError = (error: Error) => void;
+
+async function loadSentry(dsn: string): Promise<ReportError> {
+  const { startSentry } = await import('./startSentry');
+  return startSentry(dsn);
+}
+
+/** Starts Sentry in the background. Its own failures are ignored, so that they cannot stop the app. */
+export function startCrashReports(dsn: string): ReportError {
+  const sentry = loadSentry(dsn);
+  sentry.catch(noop);
+  return (error) => void sentry.then((reportError) => reportError(error)).catch(noop);
 }

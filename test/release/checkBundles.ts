@@ -5,6 +5,7 @@ import { build } from 'esbuild';
 import { expoExport } from '@/dev/launcher/expo';
 import { ROOT } from '@/dev/launcher/paths';
 import { PRODUCTION_ENTRY, bundleOptions } from '@/functions/bundle';
+import { checkWebSignIn, TEST_SETTINGS } from './checkWebSignIn';
 
 const PLATFORMS = ['web', 'ios', 'android'];
 const NOT_FOR_RELEASE = /^(dev|test|bench)\//;
@@ -51,9 +52,12 @@ async function checkBundles(): Promise<void> {
         ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
         ...['--no-bytecode', '--source-maps', 'true', '--output-dir', output],
       ],
+      env: TEST_SETTINGS,
       cacheName: 'release',
     });
     for (const platform of PLATFORMS) checkBundle(platform, await appSources(output, platform));
+    await checkWebSignIn(output);
+    console.log('The web bundle starts, loads Sentry and completes a mocked Google sign-in.');
   } finally {
     await rm(output, { recursive: true, force: true });
   }
