@@ -30,7 +30,7 @@ export interface Taste {
 /** In points out of ten. Stars come in steps of two, so less than this is rounding. */
 const DISAGREEMENT = 1.5;
 
-function increment<Value>(counts: Map<Value, number>, value: Value): void {
+function incrementCount<Value>(counts: Map<Value, number>, value: Value): void {
   counts.set(value, (counts.get(value) ?? 0) + 1);
 }
 
@@ -90,11 +90,11 @@ export function computeTaste(library: readonly SavedTitle[], year?: string): Tas
   const directorCounts = new Map<string, number>();
   const decadeCounts = new Map<number, number>();
   for (const { entry, card } of watched) {
-    if (entry.userRating) increment(starCounts, entry.userRating);
-    for (const genre of card.genres) increment(genreCounts, genre);
-    for (const director of card.directors ?? []) increment(directorCounts, director);
+    if (entry.userRating) incrementCount(starCounts, entry.userRating);
+    for (const genre of card.genres) incrementCount(genreCounts, genre);
+    for (const director of card.directors ?? []) incrementCount(directorCounts, director);
     const releasedIn = releaseYear(card);
-    if (releasedIn) increment(decadeCounts, releasedIn - (releasedIn % 10));
+    if (releasedIn) incrementCount(decadeCounts, releasedIn - (releasedIn % 10));
   }
 
   const lengths = watched.map(({ card }) => getTotalMinutes(card));

@@ -34,27 +34,27 @@ export function RefusedChangesSheet(): ReactNode {
     .map(({ blocker }) => blocker)
     .find((blocker) => blocker === 'lists' || blocker === 'items');
   const canRetry = countRefusedEdits(selectRetryableEdits(refused, accepted, isPremium)) > 0;
-  const dismiss = (): void => dismissRefusals(refused);
-  const retry = (hasPremium: boolean): void =>
+  const dismissSheet = (): void => dismissRefusals(refused);
+  const retryEdits = (hasPremium: boolean): void =>
     retryRefusedEdits(store, store.refused.getState(), hasPremium);
 
   return (
     <Sheet
       title="Changes not saved"
       subtitle="They stay on this device until you decide."
-      onClose={dismiss}
+      onClose={dismissSheet}
       footer={
         <>
-          {canRetry && <Button label="Try again" onPress={() => retry(isPremium)} />}
+          {canRetry && <Button label="Try again" onPress={() => retryEdits(isPremium)} />}
           {freeLimit && !canRetry && (
             <Button
               label="Keep with Premium"
-              onPress={() => openPaywall(freeLimit, () => retry(true))}
+              onPress={() => openPaywall(freeLimit, () => retryEdits(true))}
             />
           )}
           <Row gap="sm">
             <Column fill>
-              <Button label="Decide later" kind="secondary" small onPress={dismiss} />
+              <Button label="Decide later" kind="secondary" small onPress={dismissSheet} />
             </Column>
             <Column fill>
               <Button label="Discard" kind="danger" small onPress={store.discardRefused} />

@@ -18,13 +18,13 @@ async function startWithEntries(entries) {
   await time.pass(MINUTE_MS);
   backend.cardRequests.length = 0;
 
-  async function restart() {
+  async function restartOffline() {
     catalogue.close();
     const reopened = await backend.openOn(await phone.start());
     await time.pass(MINUTE_MS);
     return reopened.cards.getState();
   }
-  return { time, server, phone, backend, catalogue, restart };
+  return { time, server, phone, backend, catalogue, restartOffline };
 }
 
 describe('a library of 10,000 within a browser’s quota', () => {
@@ -35,7 +35,7 @@ describe('a library of 10,000 within a browser’s quota', () => {
   beforeAll(async () => {
     started = await startWithEntries([...createImportedEntries(9999), watchlistEntry]);
     started.phone.disconnect();
-    offlineCards = await started.restart();
+    offlineCards = await started.restartOffline();
   }, 60_000);
 
   test('reaches the server whole', () => {
@@ -58,14 +58,14 @@ describe('a library of 10,000 within a browser’s quota', () => {
 });
 
 test('an online start refetches the URLs that did not fit in storage', async () => {
-  const { restart } = await startWithEntries(createImportedEntries(6000));
-  const cards = [...(await restart()).values()];
+  const { restartOffline } = await startWithEntries(createImportedEntries(6000));
+  const cards = [...(await restartOffline()).values()];
   expect(cards.filter((card) => card.posterUrl)).toHaveLength(6000);
 });
 
 test('a start with an unchanged catalogue requests no card that was stored whole', async () => {
-  const { backend, restart } = await startWithEntries(createImportedEntries(3000));
-  expect((await restart()).size).toBe(3000);
+  const { backend, restartOffline } = await startWithEntries(createImportedEntries(3000));
+  expect((await restartOffline()).size).toBe(3000);
   expect(backend.cardRequests).toEqual([]);
 });
 
@@ -103,12 +103,12 @@ test('a missing card is requested again after a failure', async () => {
 });
 
 test('an edit that needs space evicts some cards and keeps the others', async () => {
-  const { phone, restart } = await startWithEntries(createImportedEntries(1000));
+  const { phone, restartOffline } = await startWithEntries(createImportedEntries(1000));
   phone.disconnect();
   phone.storage.quota = phone.storage.size;
   phone.store.entries.put(createEntry(1000));
   await phone.store.stored();
-  const cards = await restart();
+  const cards = await restartOffline();
   expect(phone.store.entries.getState()).toHaveLength(1001);
   expect(cards.size).toBeGreaterThan(900);
   expect(cards.size).toBeLessThan(1000);

@@ -7,33 +7,35 @@ import { findFurthestEpisode } from '../mergeEntry';
 import { toNote, toRatingFields } from './entryFields';
 
 /** Trakt writes null for a missing value. */
-function nullToUndefined<Schema extends z.ZodTypeAny>(
+function convertNullToUndefined<Schema extends z.ZodTypeAny>(
   schema: Schema,
 ): z.ZodType<z.output<Schema> | undefined, z.ZodTypeDef, unknown> {
   return z.preprocess((value) => value ?? undefined, schema.optional());
 }
 
-const timestampSchema = nullToUndefined(z.string().transform(Date.parse).pipe(z.number()));
+const timestampSchema = convertNullToUndefined(z.string().transform(Date.parse).pipe(z.number()));
 
 const mediaSchema = z.object({
-  title: nullToUndefined(z.string().max(MAX_TITLE_NAME_LENGTH)),
-  year: nullToUndefined(z.coerce.number().int()),
-  ids: nullToUndefined(z.object({ imdb: imdbIdSchema.optional().catch(undefined) })),
-  aired_episodes: nullToUndefined(z.coerce.number()),
+  title: convertNullToUndefined(z.string().max(MAX_TITLE_NAME_LENGTH)),
+  year: convertNullToUndefined(z.coerce.number().int()),
+  ids: convertNullToUndefined(z.object({ imdb: imdbIdSchema.optional().catch(undefined) })),
+  aired_episodes: convertNullToUndefined(z.coerce.number()),
 });
 
 const numberedSchema = z.object({ number: z.number().int() });
 
 const itemSchema = z.object({
-  movie: nullToUndefined(mediaSchema),
-  show: nullToUndefined(mediaSchema),
-  season: nullToUndefined(numberedSchema),
-  episode: nullToUndefined(numberedSchema.extend({ season: z.number().int() })),
-  seasons: nullToUndefined(z.array(numberedSchema.extend({ episodes: z.array(numberedSchema) }))),
-  plays: nullToUndefined(z.coerce.number()),
-  rating: nullToUndefined(z.coerce.number().min(0).max(10)),
-  rank: nullToUndefined(z.coerce.number()),
-  notes: nullToUndefined(z.string()),
+  movie: convertNullToUndefined(mediaSchema),
+  show: convertNullToUndefined(mediaSchema),
+  season: convertNullToUndefined(numberedSchema),
+  episode: convertNullToUndefined(numberedSchema.extend({ season: z.number().int() })),
+  seasons: convertNullToUndefined(
+    z.array(numberedSchema.extend({ episodes: z.array(numberedSchema) })),
+  ),
+  plays: convertNullToUndefined(z.coerce.number()),
+  rating: convertNullToUndefined(z.coerce.number().min(0).max(10)),
+  rank: convertNullToUndefined(z.coerce.number()),
+  notes: convertNullToUndefined(z.string()),
   watched_at: timestampSchema,
   last_watched_at: timestampSchema,
   rated_at: timestampSchema,
