@@ -1,8 +1,8 @@
 import { exchangeCodeAsync } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { describe, expect, test, vi } from 'vitest';
-import { createGooglePrompt as createPhonePrompt } from './googlePrompt';
-import { createGooglePrompt as createWebPrompt } from './googlePrompt.web';
+import { createGooglePrompt as createPhonePrompt } from './googlePrompt.ts';
+import { createGooglePrompt as createWebPrompt } from './googlePrompt.web.ts';
 
 const promptAsync = vi.hoisted(() => vi.fn());
 
